@@ -1,0 +1,9 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { IdGenerator } from '../ports/IdGenerator';
+
+export class ExpoIdGenerator implements IdGenerator {
+  createId(): string {
+    return randomUUID();
+  }
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { DAY_MS, type Instant } from '../../lib/dates';
+import { instantSchema } from '../record';
+
+export const TRIAL_DAY_COUNT = 14;
+
+/** What the app store last reported. `expiresAt` is absent on Android, where only a server can read it. */
+export const storeSubscriptionSchema = z.object({
+  isSubscribed: z.boolean(),
+  expiresAt: instantSchema.optional(),
+});
+
+export type StoreSubscription = z.infer<typeof storeSubscriptionSchema>;
+
+export interface Entitlement {
+  state: 'trial' | 'active' | 'lapsed';
+  trialEndsAt: Instant;
+  expiresAt?: Instant;
+}
+
+/**
+ * `subscription.isSubscribed` decides, not `expiresAt`: the date is in the past during a billing grace
+ * period and while the store is unreachable.
+ */
+export function resolveEntitlement(
+  trialStartedAt: Instant,
+  subscription: StoreSubscription,
+  now: Date,
+): Entitlement {
+  const trialEnd = new Date(Date.parse(trialStartedAt) + TRIAL_DAY_COUNT * DAY_MS);
+  const dates = { trialEndsAt: trialEnd.toISOString(), expiresAt: subscription.expiresAt };
+  if (subscription.isSubscribed) return { state: 'active', ...dates };
+  return { state: now < trialEnd ? 'trial' : 'lapsed', ...dates };
+}
+
+export function countTrialDaysLeft({ trialEndsAt }: Entitlement, now: Date): number {
+  const dayCount = Math.ceil((Date.parse(trialEndsAt) - now.getTime()) / DAY_MS);
+  return Math.min(TRIAL_DAY_COUNT, Math.max(0, dayCount));
+}

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { calculateAverage, calculateSum, groupBy } from '../../lib/collections';
+import { toCalendarDate, type CalendarDate } from '../../lib/dates';
+import type { Bounds, Measure } from '../../lib/measures';
+import { createIntegerSchema, instantSchema, recordSchema } from '../record';
+
+export const FLUID_ENTRY_BOUNDS_ML: Bounds = { min: 1, max: 3000 };
+export const UNUSUAL_FLUID_ENTRY_ML = 1000;
+
+export const fluidEntrySchema = recordSchema.extend({
+  at: instantSchema,
+  ml: createIntegerSchema(FLUID_ENTRY_BOUNDS_ML),
+  source: z.enum(['app', 'watch', 'widget']),
+});
+
+export type FluidEntry = z.infer<typeof fluidEntrySchema>;
+
+export interface FluidTotal {
+  date: CalendarDate;
+  totalMl: number;
+  /** The limit in force on `date`, or `undefined` for no limit. */
+  limitMl: number | undefined;
+}
+
+export type FluidStatus = 'noLimit' | 'underLimit' | 'atLimit' | 'overLimit';
+
+export function getFluidStatus({ totalMl, limitMl }: Omit<FluidTotal, 'date'>): FluidStatus {
+  if (limitMl === undefined) return 'noLimit';
+  if (totalMl === limitMl) return 'atLimit';
+  return totalMl < limitMl ? 'underLimit' : 'overLimit';
+}
+
+export function isLimitReached(total: Omit<FluidTotal, 'date'>): boolean {
+  return total.limitMl !== undefined && total.totalMl >= total.limitMl;
+}
+
+export function sumFluidMl(entries: readonly FluidEntry[]): number {
+  return calculateSum(entries.map((entry) => entry.ml));
+}
+
+export function groupFluidByDate(entries: readonly FluidEntry[]): Map<CalendarDate, FluidEntry[]> {
+  return groupBy(entries, (entry) => toCalendarDate(entry.at));
+}
+
+/** Averages the logged days before `today`, which is incomplete. Returns `undefined` when there is none. */
+export function averageFullDays(
+  totals: readonly FluidTotal[],
+  today: CalendarDate,
+): { averageMl: number; dayCount: number } | undefined {
+  const fullDays = totals.filter(({ date }) => date < today);
+  const averageMl = calculateAverage(fullDays.map((day) => day.totalMl));
+  return averageMl === undefined ? undefined : { averageMl, dayCount: fullDays.length };
+}
+
+/** Returns the one-tap amounts in mL: 50, 100 and 250 mL, or 2, 4 and 8 fl oz. */
+export function listQuickAmountsMl(drinkMeasure: Measure): number[] {
+  return (drinkMeasure.unit === 'flOz' ? [2, 4, 8] : [50, 100, 250]).map(drinkMeasure.toStored);
+}

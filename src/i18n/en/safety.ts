@@ -1,0 +1,4 @@
+export const safety = {
+  careTeam: 'Call your care team now',
+  emergency: 'Call emergency services now',
+};

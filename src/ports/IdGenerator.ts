@@ -1,0 +1,4 @@
+export interface IdGenerator {
+  /** Returns a UUID. */
+  createId(): string;
+}

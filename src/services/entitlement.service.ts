@@ -1,0 +1,57 @@
+import {
+  countTrialDaysLeft,
+  resolveEntitlement,
+  storeSubscriptionSchema,
+  type Entitlement,
+} from '../domain/entitlement/entitlement';
+import { PROFILE_ID } from '../domain/profile/profile';
+import { instantSchema } from '../domain/record';
+import type { Instant } from '../lib/dates';
+import { defineDeviceValue } from '../storage/DeviceState';
+import { getNow } from './clock.service';
+import type { Runtime } from './runtime';
+
+export const trialStartValue = defineDeviceValue('trialStartedAt', instantSchema.optional(), undefined);
+
+export const storeSubscriptionValue = defineDeviceValue('storeSubscription', storeSubscriptionSchema, {
+  isSubscribed: false,
+});
+
+export class WriteLockedError extends Error {
+  constructor() {
+    super('write refused: entitlement.state is lapsed');
+  }
+}
+
+/** The earliest known setup, or the current time before any setup. */
+function getTrialStart(runtime: Runtime): Instant {
+  const now = getNow(runtime).toISOString();
+  const deviceStart = runtime.deviceState.get(trialStartValue) ?? now;
+  const profileStart = runtime.records.get('profile', PROFILE_ID)?.createdAt ?? now;
+  return deviceStart < profileStart ? deviceStart : profileStart;
+}
+
+/** Stores the trial start on the device, where erasing or restoring records cannot reset it. */
+export function persistTrialStart(runtime: Runtime): void {
+  runtime.deviceState.set(trialStartValue, getTrialStart(runtime));
+}
+
+export function getEntitlement(runtime: Runtime): Entitlement {
+  const subscription = runtime.deviceState.get(storeSubscriptionValue);
+  return resolveEntitlement(getTrialStart(runtime), subscription, getNow(runtime));
+}
+
+/** Returns `undefined` outside the trial. */
+export function getTrialDaysLeft(runtime: Runtime): number | undefined {
+  const entitlement = getEntitlement(runtime);
+  return entitlement.state === 'trial' ? countTrialDaysLeft(entitlement, getNow(runtime)) : undefined;
+}
+
+export function isLapsed(runtime: Runtime): boolean {
+  return getEntitlement(runtime).state === 'lapsed';
+}
+
+/** The single write check. Every edit that the patient makes passes through it. */
+export function assertWritable(runtime: Runtime): void {
+  if (isLapsed(runtime)) throw new WriteLockedError();
+}

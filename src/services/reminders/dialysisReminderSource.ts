@@ -1,0 +1,3 @@
+import type { ReminderSource } from './reminderSource';
+
+export const dialysisReminderSource: ReminderSource = { topics: [], listReminders: () => [] };

@@ -1,0 +1,3 @@
+import type { Ports } from '../../ports';
+
+export function registerNotificationHandler(_ports: Ports): void {}

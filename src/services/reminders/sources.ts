@@ -1,0 +1,5 @@
+import { transplantReminderSource } from '../transplant/transplantReminderSource';
+import { dialysisReminderSource } from './dialysisReminderSource';
+import type { ReminderSource } from './reminderSource';
+
+export const REMINDER_SOURCES: readonly ReminderSource[] = [dialysisReminderSource, transplantReminderSource];

@@ -1,0 +1,42 @@
+import type { Ports } from '../ports';
+import { ChangeTracker } from '../storage/ChangeTracker';
+import { DeviceState } from '../storage/DeviceState';
+import { migrateStore, NewerSchemaError } from '../storage/migrations';
+import { RecordStore } from '../storage/RecordStore';
+import { SessionState } from '../storage/SessionState';
+
+/** The first parameter of every service function. */
+export interface Runtime {
+  ports: Ports;
+  changes: ChangeTracker;
+  records: RecordStore;
+  deviceState: DeviceState;
+  sessionState: SessionState;
+}
+
+const runtimes = new WeakMap<Ports, Runtime>();
+
+/**
+ * Opens the store on the first call for `ports`. The React tree and the background handlers share the result,
+ * because two caches over one store would overwrite each other's index writes.
+ */
+export function getRuntime(ports: Ports): Runtime {
+  const existing = runtimes.get(ports);
+  if (existing) return existing;
+
+  migrateStore(ports.keyValueStore);
+  const changes = new ChangeTracker();
+  const runtime: Runtime = {
+    ports,
+    changes,
+    records: new RecordStore(ports.keyValueStore, ports.clock, changes),
+    deviceState: new DeviceState(ports.keyValueStore, changes),
+    sessionState: new SessionState(changes),
+  };
+  runtimes.set(ports, runtime);
+  return runtime;
+}
+
+export function isNewerSchemaError(error: unknown): boolean {
+  return error instanceof NewerSchemaError;
+}

@@ -1,0 +1,3 @@
+import type { ReminderSource } from '../reminders/reminderSource';
+
+export const transplantReminderSource: ReminderSource = { topics: [], listReminders: () => [] };

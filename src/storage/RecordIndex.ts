@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import type { KeyValueStore } from '../ports/KeyValueStore';
+import { parseJson } from './parseJson';
+
+export const INDEX_KEY_PREFIX = 'index/';
+
+const entriesSchema = z.array(z.string());
+
+export class CorruptIndexError extends Error {
+  constructor(key: string) {
+    super(`index key ${key} does not hold a JSON array of strings`);
+  }
+}
+
+export interface DatePartitionQuery {
+  /** Inclusive `YYYY-MM-DD` bounds. */
+  firstDate?: string;
+  lastDate?: string;
+  isDescending: boolean;
+}
+
+/**
+ * A tree of sorted string lists with one key per node. `index/fluidEntry` lists years, `index/fluidEntry/2027`
+ * lists months, and `index/fluidEntry/2027/01/10` lists record ids. No node grows with the length of the
+ * history, so reads and writes cost the same at any age.
+ */
+export class RecordIndex {
+  private readonly cache = new Map<string, readonly string[]>();
+
+  constructor(private readonly keyValueStore: KeyValueStore) {}
+
+  listEntries(path: string): readonly string[] {
+    let entries = this.cache.get(path);
+    if (!entries) {
+      const json = this.keyValueStore.get(INDEX_KEY_PREFIX + path);
+      entries = json === undefined ? [] : parseJson(json, entriesSchema);
+      if (!entries) throw new CorruptIndexError(INDEX_KEY_PREFIX + path);
+      this.cache.set(path, entries);
+    }
+    return entries;
+  }
+
+  /** Writes parents before children, so an interrupted write leaves at most an entry with no target. */
+  addId(partition: string, id: string): void {
+    const segments = [...partition.split('/'), id];
+    segments.slice(1).forEach((entry, index) => {
+      const path = segments.slice(0, index + 1).join('/');
+      const entries = this.listEntries(path);
+      if (!entries.includes(entry)) this.writeEntries(path, [...entries, entry].sort());
+    });
+  }
+
+  removeId(partition: string, id: string): void {
+    const remainingIds = this.listEntries(partition).filter((entry) => entry !== id);
+    this.writeEntries(partition, remainingIds);
+  }
+
+  /** Yields the path of each day below `path`. `datePrefix` is the part of the date that `path` ends with. */
+  *iterateDatePartitions(path: string, query: DatePartitionQuery, datePrefix = ''): Generator<string> {
+    const entries = this.listEntries(path);
+    for (const entry of query.isDescending ? [...entries].reverse() : entries) {
+      const prefix = datePrefix === '' ? entry : `${datePrefix}-${entry}`;
+      if (query.firstDate !== undefined && prefix < query.firstDate.slice(0, prefix.length)) continue;
+      if (query.lastDate !== undefined && prefix > query.lastDate.slice(0, prefix.length)) continue;
+      if (prefix.length === 'YYYY-MM-DD'.length) yield `${path}/${entry}`;
+      else yield* this.iterateDatePartitions(`${path}/${entry}`, query, prefix);
+    }
+  }
+
+  private writeEntries(path: string, entries: readonly string[]): void {
+    this.keyValueStore.set(INDEX_KEY_PREFIX + path, JSON.stringify(entries));
+    this.cache.set(path, entries);
+  }
+}

@@ -1,0 +1,6 @@
+import { fluidEntrySchema } from '../../domain/fluid/fluid';
+import { defineCollection } from './defineCollection';
+
+export const fluidCollections = {
+  fluidEntry: defineCollection(fluidEntrySchema, { getTime: (entry) => entry.at }),
+};
