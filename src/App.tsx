@@ -1,0 +1,52 @@
+import '../global.css';
+
+import { StatusBar } from 'expo-status-bar';
+import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
+import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { RuntimeContext } from './contexts/runtime';
+import { useAppLifecycle } from './contexts/useAppLifecycle';
+import { i18n } from './i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Ports } from './ports';
+import { getRuntime } from './services/runtime';
+
+const HERO_UI_CONFIG = { devInfo: { stylingPrinciples: false } };
+
+interface AppProps {
+  ports: Ports;
+}
+
+function RuntimeRoot({ ports }: AppProps): ReactElement {
+  const runtime = getRuntime(ports);
+  useAppLifecycle(runtime);
+  return (
+    <RuntimeContext value={runtime}>
+      <RootNavigator />
+    </RuntimeContext>
+  );
+}
+
+export function App({ ports }: AppProps): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <HeroUINativeProviderRaw config={HERO_UI_CONFIG}>
+            <I18nextProvider i18n={i18n}>
+              <StatusBar style="auto" />
+              <ErrorBoundary>
+                <RuntimeRoot ports={ports} />
+              </ErrorBoundary>
+            </I18nextProvider>
+          </HeroUINativeProviderRaw>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

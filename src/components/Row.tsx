@@ -1,0 +1,107 @@
+import { cn } from 'heroui-native/utils';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type AccessibilityProps } from 'react-native';
+
+import { useWriteLock } from '../contexts/useWriteLock';
+import { Icon, IconTile } from './Icon';
+import { Text } from './Text';
+import { useIsStacked, type IconComponent, type Tone } from './theme';
+import { Touchable } from './Touchable';
+
+export interface RowProps extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+  tone?: Tone;
+  /** A control or an avatar before the text, outside the row's press target. */
+  leading?: ReactNode;
+  /** Text, a `Quantity` or a `StatusPill`. For an element, also pass `spokenValue`. */
+  value?: ReactNode;
+  spokenValue?: string;
+  /** A control after the text, outside the row's press target. */
+  action?: ReactNode;
+  onPress?(): void;
+  requiresWrite?: boolean;
+  /** Defaults to true for a pressable row with no `action`. */
+  hasChevron?: boolean;
+  /** Highlights the row whose detail is open beside the list. */
+  isSelected?: boolean;
+}
+
+const BODY_CLASSES = 'min-h-16 flex-1 flex-row items-center gap-3 py-3';
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone = 'accent',
+  leading,
+  value,
+  spokenValue = typeof value === 'string' ? value : undefined,
+  action,
+  onPress,
+  requiresWrite = false,
+  hasChevron = onPress !== undefined && !action,
+  isSelected = false,
+  ...accessibilityProps
+}: RowProps): ReactElement {
+  const isStacked = useIsStacked();
+  const { isLocked } = useWriteLock(requiresWrite);
+  const bodyClasses = cn(BODY_CLASSES, !subtitle && !icon && 'min-h-14');
+
+  const body = (
+    <>
+      {icon && !isStacked && <IconTile icon={icon} tone={tone} />}
+      <View className={cn('flex-1', isStacked ? 'items-start gap-1' : 'flex-row items-center gap-3')}>
+        <View className={isStacked ? 'self-stretch' : 'flex-1'}>
+          <Text variant="label">{title}</Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        </View>
+        {value ? (
+          <View
+            className={cn('flex-row items-center gap-2', isStacked ? 'max-w-full flex-wrap' : 'max-w-[58%]')}
+          >
+            {typeof value === 'string' ? (
+              <Text tone="muted" className={cn('shrink', !isStacked && 'text-right')}>
+                {value}
+              </Text>
+            ) : (
+              value
+            )}
+          </View>
+        ) : null}
+      </View>
+      {(hasChevron || isLocked) && (
+        <Icon icon={isLocked ? Lock : ChevronRight} tone="muted" size={isLocked ? 16 : 20} />
+      )}
+    </>
+  );
+
+  return (
+    <View className={cn('px-4', !isStacked && 'flex-row items-center gap-2', isSelected && 'bg-accent/12')}>
+      <View className={cn('flex-row items-center gap-3', !isStacked && 'flex-1')}>
+        {leading}
+        {onPress ? (
+          <Touchable
+            label={[title, subtitle, spokenValue].filter(Boolean).join(', ')}
+            onPress={onPress}
+            requiresWrite={requiresWrite}
+            className={bodyClasses}
+            {...accessibilityProps}
+          >
+            {body}
+          </Touchable>
+        ) : (
+          <View accessible className={bodyClasses} {...accessibilityProps}>
+            {body}
+          </View>
+        )}
+      </View>
+      {action ? (
+        <View className={cn('flex-row items-center gap-2', isStacked && 'flex-wrap pb-3')}>{action}</View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { formatWeekday } from '../../lib/formatDates';
+import { Chip } from '../Chip';
+import { Field } from './Field';
+import type { FieldBinding } from './useSchemaForm';
+
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+/** Holds a sorted list of weekdays, 0 for Sunday through 6 for Saturday. */
+export function WeekdaysField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+}: FieldBinding<Values, number[]> & { label: string }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const selected: number[] = field.value;
+
+  function toggleWeekday(toggled: number): void {
+    field.onChange(WEEKDAYS.filter((weekday) => selected.includes(weekday) !== (weekday === toggled)));
+  }
+
+  return (
+    <Field label={label} error={fieldState.error?.message}>
+      <View role="group" aria-label={label} className="flex-row flex-wrap gap-1">
+        {WEEKDAYS.map((weekday) => (
+          <Chip
+            key={weekday}
+            role="checkbox"
+            label={formatWeekday(weekday, 'shortWeekday')}
+            accessibleName={formatWeekday(weekday, 'weekday')}
+            isSelected={selected.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+            className="px-1"
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,51 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../components/Button';
+import { Text } from '../components/Text';
+import { useIsStacked } from '../components/theme';
+import { useNavigator } from '../contexts/navigator';
+import { DetailPaneContext } from './pane';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Usually one `IconButton`. */
+  action?: ReactNode;
+  /** A tab's first screen has a large title and no back button. */
+  isTabRoot?: boolean;
+}
+
+export function Header({ title, subtitle, action, isTabRoot = false }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const isDetailPane = use(DetailPaneContext);
+  const isStacked = useIsStacked();
+  const insets = useSafeAreaInsets();
+  const subtitleText = subtitle ? (
+    <Text variant="secondary" numberOfLines={2}>
+      {subtitle}
+    </Text>
+  ) : null;
+
+  return (
+    <View className="rounded-b-3xl bg-surface px-4 pb-3" style={{ paddingTop: insets.top + 8 }}>
+      <View className="min-h-13 flex-row items-center gap-3">
+        {!isTabRoot && !isDetailPane && (
+          <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigator.goBack} />
+        )}
+        <View className={isTabRoot || isDetailPane ? 'flex-1 pl-1' : 'flex-1'}>
+          <Text variant={isTabRoot ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {!isStacked && subtitleText}
+        </View>
+        {action}
+      </View>
+      {isStacked && <View className="px-1">{subtitleText}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,130 @@
+import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { withUniwind } from 'uniwind';
+
+import { IconButton } from '../components/Button';
+import { TextInputContext } from '../components/forms/InputBox';
+import { Text } from '../components/Text';
+import { useColor } from '../components/theme';
+import { useNavigator } from '../contexts/navigator';
+
+const MAX_WIDTH = 600;
+const HANDLE_HEIGHT = 24;
+const CORNER_RADIUS = 32;
+
+const SHEET_INPUT: { Input: ComponentType<TextInputProps> } = { Input: withUniwind(BottomSheetTextInput) };
+
+interface SheetLayoutProps {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+  /** Stays visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  canDragToClose?: boolean;
+}
+
+/** The frame of a route whose presentation is `sheet`. It is as tall as its content, up to the window. */
+export function SheetLayout({
+  title,
+  subtitle,
+  children,
+  footer,
+  canDragToClose = true,
+}: SheetLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [contentHeight, setContentHeight] = useState(window.height / 2);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const topInset = insets.top + 12;
+  const height = Math.min(HANDLE_HEIGHT + contentHeight + footerHeight, window.height - topInset);
+  const sideMargin = Math.max(0, (window.width - MAX_WIDTH) / 2);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={navigator.goBack}
+      className="flex-1"
+    >
+      <Pressable
+        aria-hidden
+        focusable={false}
+        tabIndex={-1}
+        className="absolute inset-0 bg-backdrop"
+        onPress={navigator.goBack}
+      />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        snapPoints={[height]}
+        enableDynamicSizing={false}
+        enablePanDownToClose={canDragToClose}
+        onClose={navigator.goBack}
+        topInset={topInset}
+        keyboardBlurBehavior="restore"
+        containerStyle={{ marginHorizontal: sideMargin }}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+      >
+        <TextInputContext value={SHEET_INPUT}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              className="gap-4 px-5 pb-3"
+              onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+            >
+              <View className="flex-row items-center gap-3">
+                <View className="flex-1">
+                  <Text variant="heading" role="heading">
+                    {title}
+                  </Text>
+                  {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+                </View>
+                <IconButton icon={X} label={t('common.close')} onPress={navigator.goBack} />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          <View
+            className="gap-3 px-5 pt-2"
+            style={{ paddingBottom: 12 + (isKeyboardVisible ? 0 : insets.bottom) }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </TextInputContext>
+      </BottomSheet>
+    </View>
+  );
+}
+
+function SheetBackground(): ReactElement {
+  return (
+    <View
+      className="absolute inset-0"
+      style={{
+        backgroundColor: useColor('surface'),
+        borderTopLeftRadius: CORNER_RADIUS,
+        borderTopRightRadius: CORNER_RADIUS,
+      }}
+    />
+  );
+}
+
+function SheetHandle(): ReactElement {
+  return (
+    <View className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}>
+      <View className="h-1.5 w-9 rounded-full bg-separator" />
+    </View>
+  );
+}

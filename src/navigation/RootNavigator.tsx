@@ -1,0 +1,93 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  createNavigationContainerRef,
+  type ParamListBase,
+  type Theme,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useColor, useIsTablet } from '../components/theme';
+import { ToastHost } from '../components/ToastHost';
+import { NavigatorContext } from '../contexts/navigator';
+import { useRuntime } from '../contexts/runtime';
+import { useQuery } from '../contexts/useQuery';
+import { SetupScreen } from '../screens/setup/Setup.screen';
+import { clearRequestedLink, getRequestedLink } from '../services/link.service';
+import { isSetupComplete } from '../services/profile.service';
+import { createNavigator } from './createNavigator';
+import { LINKING } from './linking';
+import { OVERLAY_ROUTES } from './routeLists';
+import { TAB_BAR_HEIGHT } from './TabBar';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+// Contained presentations stay below the toast, which a separate iOS window would cover.
+const OVERLAY_OPTIONS: Record<'sheet' | 'modal', NativeStackNavigationOptions> = {
+  sheet: {
+    presentation: 'containedTransparentModal',
+    animation: 'fade',
+    contentStyle: { backgroundColor: 'transparent' },
+  },
+  modal: { presentation: 'containedModal', animation: 'slide_from_bottom' },
+};
+
+function useNavigationTheme(): Theme {
+  const background = useColor('background');
+  return useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }), [background]);
+}
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const [container] = useState(createNavigationContainerRef<ParamListBase>);
+  const navigator = useMemo(() => createNavigator(container), [container]);
+  const hasProfile = useQuery(isSetupComplete);
+  const requestedLink = useQuery(getRequestedLink);
+  const [isReady, setIsReady] = useState(false);
+  const toastOffset = useIsTablet() ? 24 : TAB_BAR_HEIGHT + 16;
+
+  useEffect(() => {
+    if (!isReady || requestedLink === undefined) return;
+    clearRequestedLink(runtime);
+    if (hasProfile) navigator.openLink(requestedLink);
+  }, [hasProfile, isReady, navigator, requestedLink, runtime]);
+
+  return (
+    <NavigatorContext value={navigator}>
+      <NavigationContainer
+        key={hasProfile ? 'tabs' : 'setup'}
+        ref={container}
+        theme={useNavigationTheme()}
+        linking={hasProfile ? LINKING : undefined}
+        documentTitle={{ formatter: () => t('common.appName') }}
+        onReady={() => setIsReady(true)}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {hasProfile ? (
+            <Stack.Screen name="Tabs" component={Tabs} />
+          ) : (
+            <Stack.Screen name="Setup" component={SetupScreen} />
+          )}
+          {OVERLAY_ROUTES.filter(({ isInSetup }) => hasProfile || isInSetup).map(
+            ({ name, Screen, presentation }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={Screen}
+                options={OVERLAY_OPTIONS[presentation]}
+              />
+            ),
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+      <ToastHost bottomOffset={toastOffset} />
+    </NavigatorContext>
+  );
+}

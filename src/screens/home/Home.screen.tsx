@@ -1,0 +1,62 @@
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '../../components/Button';
+import { RowGroup } from '../../components/RowGroup';
+import { useIsTablet } from '../../components/theme';
+import { useNavigator } from '../../contexts/navigator';
+import { useQuery, useToday } from '../../contexts/useQuery';
+import { PageLayout } from '../../layouts/Page.layout';
+import { formatDate } from '../../lib/formatDates';
+import { getTrialDaysLeft } from '../../services/entitlement.service';
+import { findProfile } from '../../services/profile.service';
+import { DialysisAction } from './components/DialysisAction';
+import { DueReminders } from './components/DueReminders';
+import { FluidCard } from './components/FluidCard';
+import { LastSessionRow } from './components/LastSessionRow';
+import { TransplantCard } from './components/TransplantCard';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const today = useToday();
+  const profile = useQuery(findProfile);
+  const trialDaysLeft = useQuery(getTrialDaysLeft);
+  const isTablet = useIsTablet();
+  const columnClasses = isTablet ? 'flex-1 gap-3' : 'gap-3';
+
+  const subtitle =
+    trialDaysLeft === undefined
+      ? formatDate(today, 'longWeekdayDate')
+      : t('home.trial', { date: formatDate(today, 'shortWeekdayDate'), count: trialDaysLeft });
+
+  return (
+    <PageLayout
+      isTabRoot
+      isWide={isTablet}
+      title={t('home.greeting', { name: profile?.displayName.split(/\s/)[0] })}
+      subtitle={subtitle}
+      action={
+        <IconButton icon={Settings} label={t('home.settings')} onPress={() => navigator.open('Settings')} />
+      }
+    >
+      <View className={isTablet ? 'flex-row items-start gap-3' : 'gap-3'}>
+        <View className={columnClasses}>
+          <FluidCard />
+          <View className="flex-row flex-wrap gap-3">
+            <DialysisAction />
+          </View>
+        </View>
+        <View className={columnClasses}>
+          <DueReminders />
+          <RowGroup>
+            <LastSessionRow />
+          </RowGroup>
+          <TransplantCard />
+        </View>
+      </View>
+    </PageLayout>
+  );
+}

@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { useIsStacked } from '../../../components/theme';
+import { Touchable } from '../../../components/Touchable';
+import { useNavigator } from '../../../contexts/navigator';
+import { useMeasures, useQuery } from '../../../contexts/useQuery';
+import { useWrite } from '../../../contexts/useWrite';
+import { listQuickAmountsMl } from '../../../domain/fluid/fluid';
+import { formatMeasure, formatMeasureValue } from '../../../i18n/format';
+import { addFluidEntry, getFluidToday } from '../../../services/fluid.service';
+import { deleteRecord } from '../../../services/records.service';
+import { FluidRing } from './FluidRing';
+
+export function FluidCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const runWrite = useWrite();
+  const { drink } = useMeasures();
+  const total = useQuery(getFluidToday);
+  const isStacked = useIsStacked();
+  const buttonClasses = isStacked ? 'grow basis-2/5 px-2' : 'grow px-2';
+
+  function addDrink(ml: number): void {
+    runWrite({
+      write: (runtime) => addFluidEntry(runtime, ml),
+      undo: (runtime, entry) => deleteRecord(runtime, 'fluidEntry', entry.id),
+      message: t('fluid.added', { amount: formatMeasure(ml, drink) }),
+    });
+  }
+
+  return (
+    <Card className="gap-0 pt-1">
+      <Touchable
+        label={t('fluid.openLog')}
+        onPress={() => navigator.open('FluidLog')}
+        className="z-10 min-h-11 flex-row items-center justify-between"
+      >
+        <Text variant="label">{t('fluid.today')}</Text>
+        <Icon icon={ChevronRight} tone="muted" />
+      </Touchable>
+      <View className={isStacked ? 'mb-3' : '-mt-3 mb-3'}>
+        <FluidRing total={total} measure={drink} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {listQuickAmountsMl(drink).map((ml) => (
+          <Button
+            key={ml}
+            variant="tinted"
+            requiresWrite
+            label={`+${formatMeasureValue(ml, drink)}`}
+            accessibleName={t('fluid.quickAdd', { amount: formatMeasure(ml, drink) })}
+            onPress={() => addDrink(ml)}
+            className={buttonClasses}
+          />
+        ))}
+        <Button
+          variant="neutral"
+          requiresWrite
+          label={t('fluid.custom')}
+          accessibleName={t('fluid.customAmount')}
+          onPress={() => navigator.open('FluidEntry')}
+          className={isStacked ? buttonClasses : 'px-3'}
+        />
+      </View>
+    </Card>
+  );
+}
