@@ -1,0 +1,34 @@
+import { Platform } from 'react-native';
+
+import { SystemClock } from '../src/adapters/SystemClock';
+import { SystemDateTimePicker } from '../src/adapters/SystemDateTimePicker';
+import { storeSubscriptionValue } from '../src/services/entitlement.service';
+import { registerNotificationHandler } from '../src/services/reminders/notificationEvents.service';
+import { getRuntime } from '../src/services/runtime';
+import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
+import { LocalStorageKeyValueStore } from './browser/LocalStorageKeyValueStore';
+import { createFakePorts, type FakePorts } from './fakes';
+import { InMemoryKeyValueStore } from './fakes/InMemoryKeyValueStore';
+import type { PreviewOptions } from './previewOptions';
+import { loadScenario, SCENARIOS } from './scenarios';
+import { setEntitlement } from './scenarios/entitlement';
+
+export const IS_BROWSER = Platform.OS === 'web';
+
+/** A scenario is held in memory. With none, the browser keeps its data in local storage. */
+export function createDevPorts({ scenario, entitlement, units }: PreviewOptions): FakePorts {
+  const keyValueStore =
+    IS_BROWSER && !scenario ? new LocalStorageKeyValueStore() : new InMemoryKeyValueStore();
+  const ports: FakePorts = {
+    ...createFakePorts(new SystemClock(), keyValueStore),
+    DateTimePicker: IS_BROWSER ? BrowserDateTimePicker : SystemDateTimePicker,
+  };
+
+  if (scenario) loadScenario(ports, SCENARIOS[scenario], { entitlement, units });
+  else if (entitlement) setEntitlement(ports, entitlement);
+  // The fake store forgets a purchase on reload, so it starts from the cached subscription.
+  else ports.billing.isSubscribed = getRuntime(ports).deviceState.get(storeSubscriptionValue).isSubscribed;
+
+  registerNotificationHandler(ports);
+  return ports;
+}

@@ -1,0 +1,3 @@
+export class FakeBilling {
+  isSubscribed = false;
+}
