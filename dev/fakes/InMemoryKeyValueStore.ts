@@ -22,6 +22,10 @@ export class InMemoryKeyValueStore implements KeyValueStore {
     this.entries.delete(key);
   }
 
+  clear(): void {
+    this.listKeys().forEach((key) => this.remove(key));
+  }
+
   listKeys(): string[] {
     return [...this.entries.keys()];
   }

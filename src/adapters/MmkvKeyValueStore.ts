@@ -19,6 +19,10 @@ export class MmkvKeyValueStore implements KeyValueStore {
     this.mmkv.remove(key);
   }
 
+  clear(): void {
+    this.mmkv.clearAll();
+  }
+
   listKeys(): string[] {
     return this.mmkv.getAllKeys();
   }

@@ -1,4 +1,5 @@
 import type { Ports } from '../ports';
+import { ChangeQueues } from '../storage/ChangeQueues';
 import { ChangeTracker } from '../storage/ChangeTracker';
 import { DeviceState } from '../storage/DeviceState';
 import { migrateStore, NewerSchemaError } from '../storage/migrations';
@@ -9,6 +10,7 @@ import { SessionState } from '../storage/SessionState';
 export interface Runtime {
   ports: Ports;
   changes: ChangeTracker;
+  changeQueues: ChangeQueues;
   records: RecordStore;
   deviceState: DeviceState;
   sessionState: SessionState;
@@ -26,11 +28,14 @@ export function getRuntime(ports: Ports): Runtime {
 
   migrateStore(ports.keyValueStore);
   const changes = new ChangeTracker();
+  const deviceState = new DeviceState(ports.keyValueStore, changes);
+  const changeQueues = new ChangeQueues(ports.keyValueStore, changes, deviceState);
   const runtime: Runtime = {
     ports,
     changes,
-    records: new RecordStore(ports.keyValueStore, ports.clock, changes),
-    deviceState: new DeviceState(ports.keyValueStore, changes),
+    changeQueues,
+    records: new RecordStore(ports.keyValueStore, ports.clock, changes, changeQueues),
+    deviceState,
     sessionState: new SessionState(changes),
   };
   runtimes.set(ports, runtime);

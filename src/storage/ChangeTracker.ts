@@ -15,22 +15,25 @@ export class ChangeTracker {
   private readonly listeners = new Set<Listener>();
   private activeReads: Map<string, number> | undefined;
   private batchDepth = 0;
+  /** Added to the version of every topic. */
+  private baseVersion = 0;
 
   readonly subscribe = (listener: Listener): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
 
-  getVersion(topic: string): number {
-    return this.versions.get(topic) ?? 0;
-  }
-
   markRead(topic: string): void {
     this.activeReads?.set(topic, this.getVersion(topic));
   }
 
   markChanged(topic: string): void {
-    this.versions.set(topic, this.getVersion(topic) + 1);
+    this.versions.set(topic, (this.versions.get(topic) ?? 0) + 1);
+    if (this.batchDepth === 0) this.notifyListeners();
+  }
+
+  markAllChanged(): void {
+    this.baseVersion += 1;
     if (this.batchDepth === 0) this.notifyListeners();
   }
 
@@ -58,6 +61,10 @@ export class ChangeTracker {
       this.activeReads = outerReads;
       reads.forEach((version, topic) => outerReads?.set(topic, version));
     }
+  }
+
+  private getVersion(topic: string): number {
+    return this.baseVersion + (this.versions.get(topic) ?? 0);
   }
 
   private notifyListeners(): void {

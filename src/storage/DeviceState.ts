@@ -36,6 +36,10 @@ export class DeviceState {
     return this.cache.get(key) as Value;
   }
 
+  clearCache(): void {
+    this.cache.clear();
+  }
+
   /** Writes and notifies only when `value` differs from the stored value. `undefined` removes it. */
   set<Value>({ key }: DeviceValue<Value>, value: NoInfer<Value> | undefined): void {
     const json = value === undefined ? undefined : JSON.stringify(value);

@@ -3,15 +3,9 @@ import { z } from 'zod';
 import type { KeyValueStore } from '../ports/KeyValueStore';
 import { parseJson } from './parseJson';
 
-export const INDEX_KEY_PREFIX = 'index/';
+const INDEX_KEY_PREFIX = 'index/';
 
 const entriesSchema = z.array(z.string());
-
-export class CorruptIndexError extends Error {
-  constructor(key: string) {
-    super(`index key ${key} does not hold a JSON array of strings`);
-  }
-}
 
 export interface DatePartitionQuery {
   /** Inclusive `YYYY-MM-DD` bounds. */
@@ -28,14 +22,17 @@ export interface DatePartitionQuery {
 export class RecordIndex {
   private readonly cache = new Map<string, readonly string[]>();
 
-  constructor(private readonly keyValueStore: KeyValueStore) {}
+  /** `listRecordPaths` returns `<partition>/<id>` for every record. It is called only to repair a corrupt key. */
+  constructor(
+    private readonly keyValueStore: KeyValueStore,
+    private readonly listRecordPaths: () => string[],
+  ) {}
 
   listEntries(path: string): readonly string[] {
     let entries = this.cache.get(path);
     if (!entries) {
       const json = this.keyValueStore.get(INDEX_KEY_PREFIX + path);
-      entries = json === undefined ? [] : parseJson(json, entriesSchema);
-      if (!entries) throw new CorruptIndexError(INDEX_KEY_PREFIX + path);
+      entries = json === undefined ? [] : (parseJson(json, entriesSchema) ?? this.rebuildEntries(path));
       this.cache.set(path, entries);
     }
     return entries;
@@ -66,6 +63,20 @@ export class RecordIndex {
       if (prefix.length === 'YYYY-MM-DD'.length) yield `${path}/${entry}`;
       else yield* this.iterateDatePartitions(`${path}/${entry}`, query, prefix);
     }
+  }
+
+  clearCache(): void {
+    this.cache.clear();
+  }
+
+  private rebuildEntries(path: string): string[] {
+    const descendants = this.listRecordPaths().filter((recordPath) => recordPath.startsWith(`${path}/`));
+    const depth = path.split('/').length;
+    const entries = [
+      ...new Set(descendants.flatMap((recordPath) => recordPath.split('/')[depth] ?? [])),
+    ].sort();
+    this.writeEntries(path, entries);
+    return entries;
   }
 
   private writeEntries(path: string, entries: readonly string[]): void {

@@ -1,14 +1,16 @@
-import type { Draft, StoredRecord } from '../domain/record';
-import { compareStrings } from '../lib/collections';
+import { isNewerVersion } from '../domain/lastWriteWins';
+import type { Draft } from '../domain/record';
 import type { Clock } from '../ports/Clock';
 import type { KeyValueStore } from '../ports/KeyValueStore';
+import type { RecordReference } from './ChangeQueue';
+import type { ChangeQueues, ConsumerName } from './ChangeQueues';
 import type { ChangeTracker } from './ChangeTracker';
 import { getCollection, type CollectionName, type RecordOf } from './collections';
-import { parseJson } from './parseJson';
+import { getPartition, SINGLE_PARTITION, sortRecords } from './partitions';
 import { RecordIndex } from './RecordIndex';
+import { RecordTable } from './RecordTable';
 
 const DEFAULT_UPDATED_AT = new Date(0).toISOString();
-const SINGLE_PARTITION = 'all';
 
 export interface RecordQuery {
   /** Selects one group of a collection that defines `getGroup`. */
@@ -21,46 +23,21 @@ export interface RecordQuery {
   limit?: number;
 }
 
-export type IdentifiedDraft<Name extends CollectionName> = Draft<RecordOf<Name>> & { id: string };
+type IdentifiedDraft<Name extends CollectionName> = Draft<RecordOf<Name>> & { id: string };
 
-function getRecordKey(name: CollectionName, id: string): string {
-  return `record/${name}/${id}`;
-}
-
-function getPartition<Name extends CollectionName>(name: Name, record: RecordOf<Name>): string {
-  const { getGroup, getTime } = getCollection(name);
-  const groupPath = getGroup ? `${name}/${getGroup(record)}` : name;
-  if (getTime) return `${groupPath}/${getTime(record).slice(0, 10).replaceAll('-', '/')}`;
-  return getGroup ? groupPath : `${name}/${SINGLE_PARTITION}`;
-}
-
-/** Orders by `getTime`, then by `updatedAt`, then by id. */
-function sortRecords<Name extends CollectionName>(
-  name: Name,
-  records: RecordOf<Name>[],
-  order: RecordQuery['order'],
-): RecordOf<Name>[] {
-  const { getTime } = getCollection(name);
-  records.sort(
-    (left, right) =>
-      (getTime ? compareStrings(getTime(left), getTime(right)) : 0) ||
-      compareStrings(left.updatedAt, right.updatedAt) ||
-      compareStrings(left.id, right.id),
-  );
-  return order === 'newestFirst' ? records.reverse() : records;
-}
-
-/** Stores one key per record. A record is parsed and validated on its first read, then cached. */
+/** Reads and writes records. It keeps the index and the change queues consistent with them. */
 export class RecordStore {
+  private readonly table: RecordTable;
   private readonly index: RecordIndex;
-  private readonly cache = new Map<string, StoredRecord>();
 
   constructor(
-    private readonly keyValueStore: KeyValueStore,
+    keyValueStore: KeyValueStore,
     private readonly clock: Clock,
     private readonly changes: ChangeTracker,
+    private readonly changeQueues: ChangeQueues,
   ) {
-    this.index = new RecordIndex(keyValueStore);
+    this.table = new RecordTable(keyValueStore);
+    this.index = new RecordIndex(keyValueStore, () => this.listIndexPaths());
   }
 
   /** Returns `undefined` for a missing, deleted or unreadable record. */
@@ -72,14 +49,21 @@ export class RecordStore {
   /** Like `get`, but also returns a tombstone. */
   getVersion<Name extends CollectionName>(name: Name, id: string): RecordOf<Name> | undefined {
     this.changes.markRead(name);
-    const key = getRecordKey(name, id);
-    const cached = this.cache.get(key);
-    if (cached) return cached as RecordOf<Name>;
+    return this.table.read(name, id);
+  }
 
-    const json = this.keyValueStore.get(key);
-    const record = json === undefined ? undefined : parseJson(json, getCollection(name).schema);
-    if (record) this.cache.set(key, record);
-    return record;
+  /** Like `getVersion`, but leaves the cache as it is. Use it to visit the whole history. */
+  getVersionUncached<Name extends CollectionName>(name: Name, id: string): RecordOf<Name> | undefined {
+    return this.table.readUncached(name, id);
+  }
+
+  /** Lists every record and tombstone from the record keys, without the index. */
+  listReferences(): RecordReference[] {
+    return this.table.listReferences();
+  }
+
+  countUnreadable(): number {
+    return this.table.countUnreadable();
   }
 
   list<Name extends CollectionName>(name: Name, query: RecordQuery = {}): RecordOf<Name>[] {
@@ -158,6 +142,36 @@ export class RecordStore {
     if (tombstone?.deletedAt) this.save(name, tombstone);
   }
 
+  /**
+   * Stores `record` with its own timestamps if it wins by last-write-wins, and returns whether it did.
+   * `record` must be the output of its collection's schema. The queue of `source` is not told of the change.
+   */
+  merge<Name extends CollectionName>(name: Name, record: RecordOf<Name>, source?: ConsumerName): boolean {
+    const isNewer = isNewerVersion(record, this.table.readUncached(name, record.id));
+    if (isNewer) this.writeValidated(name, record, source);
+    return isNewer;
+  }
+
+  /** Removes a tombstone for good. */
+  purge(name: CollectionName, id: string): void {
+    const tombstone = this.getVersion(name, id);
+    if (!tombstone?.deletedAt) return;
+    this.table.remove(name, id);
+    this.index.removeId(getPartition(name, tombstone), id);
+  }
+
+  clearCache(): void {
+    this.table.clearCache();
+    this.index.clearCache();
+  }
+
+  private listIndexPaths(): string[] {
+    return this.listReferences().flatMap(({ name, id }) => {
+      const record = this.table.readUncached(name, id);
+      return record ? [`${getPartition(name, record)}/${id}`] : [];
+    });
+  }
+
   /** Skips an id whose record is missing or has moved to another partition. */
   private readPartition<Name extends CollectionName>(name: Name, partition: string): RecordOf<Name>[] {
     const records: RecordOf<Name>[] = [];
@@ -175,14 +189,25 @@ export class RecordStore {
     return new Date(Math.max(this.clock.getNow().getTime(), minimumMs)).toISOString();
   }
 
-  /** Writes the index first and the record last, so an interruption neither loses nor doubles a record. */
   private write<Name extends CollectionName>(name: Name, fields: unknown): RecordOf<Name> {
     const record = getCollection(name).schema.parse(fields);
-    const key = getRecordKey(name, record.id);
-    this.index.addId(getPartition(name, record), record.id);
-    this.keyValueStore.set(key, JSON.stringify(record));
-    this.cache.set(key, record);
-    this.changes.markChanged(name);
+    this.writeValidated(name, record);
     return record;
+  }
+
+  /** Writes the record last, so an interruption neither loses nor doubles it. */
+  private writeValidated<Name extends CollectionName>(
+    name: Name,
+    record: RecordOf<Name>,
+    source?: ConsumerName,
+  ): void {
+    const reference = { name, id: record.id };
+    this.changes.runBatch(() => {
+      this.index.addId(getPartition(name, record), record.id);
+      this.changeQueues.publish(reference, source);
+      if (record.deletedAt !== null) this.changeQueues.get('tombstones').append(reference);
+      this.table.write(name, record);
+      this.changes.markChanged(name);
+    });
   }
 }
