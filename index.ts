@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
+import { ExpoDevice } from './src/adapters/ExpoDevice';
 import { ExpoHaptics } from './src/adapters/ExpoHaptics';
 import { ExpoIdGenerator } from './src/adapters/ExpoIdGenerator';
 import { ExpoLinkOpener } from './src/adapters/ExpoLinkOpener';
@@ -16,6 +17,7 @@ import { registerNotificationHandler } from './src/services/reminders/notificati
 const ports: Ports = {
   billing: new StoreBilling(),
   clock: new SystemClock(),
+  device: new ExpoDevice(),
   haptics: new ExpoHaptics(),
   idGenerator: new ExpoIdGenerator(),
   keyValueStore: new MmkvKeyValueStore(),

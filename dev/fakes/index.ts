@@ -1,6 +1,7 @@
 import type { Ports } from '../../src/ports';
 import type { Clock } from '../../src/ports/Clock';
 import { FakeBilling } from './FakeBilling';
+import { FakeDevice } from './FakeDevice';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeIdGenerator } from './FakeIdGenerator';
 import { FakeLinkOpener } from './FakeLinkOpener';
@@ -10,6 +11,7 @@ import { InMemoryKeyValueStore } from './InMemoryKeyValueStore';
 export interface FakePorts<ClockType extends Clock = Clock> extends Ports {
   billing: FakeBilling;
   clock: ClockType;
+  device: FakeDevice;
   haptics: FakeHaptics;
   keyValueStore: InMemoryKeyValueStore;
   linkOpener: FakeLinkOpener;
@@ -22,8 +24,9 @@ export function createFakePorts<ClockType extends Clock>(
   keyValueStore = new InMemoryKeyValueStore(),
 ): FakePorts<ClockType> {
   return {
-    billing: new FakeBilling(),
+    billing: new FakeBilling(clock),
     clock,
+    device: new FakeDevice(),
     haptics: new FakeHaptics(),
     idGenerator: new FakeIdGenerator(),
     keyValueStore,

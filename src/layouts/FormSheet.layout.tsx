@@ -11,6 +11,7 @@ import { Button, IconButton } from '../components/Button';
 import { FieldMessage } from '../components/forms/FieldMessage';
 import type { SchemaForm } from '../components/forms/useSchemaForm';
 import { Text } from '../components/Text';
+import { usePostponedReload } from '../contexts/timeZoneReload';
 import { SheetLayout } from './Sheet.layout';
 
 interface FormSheetLayoutProps<Values extends FieldValues, Output> {
@@ -71,6 +72,7 @@ export function FormSheetLayout<Values extends FieldValues, Output>({
   /** Set from the first press of Save, so that a second press cannot save a duplicate. */
   const isCommitting = useRef(false);
 
+  usePostponedReload();
   usePreventRemove(isDirty, ({ data }) => {
     if (isCommitting.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);

@@ -1,10 +1,4 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  createNavigationContainerRef,
-  type ParamListBase,
-  type Theme,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -16,11 +10,12 @@ import { useColor, useIsTablet } from '../components/theme';
 import { ToastHost } from '../components/ToastHost';
 import { NavigatorContext } from '../contexts/navigator';
 import { useRuntime } from '../contexts/runtime';
+import { useTimeZoneReload } from '../contexts/timeZoneReload';
 import { useQuery } from '../contexts/useQuery';
 import { SetupScreen } from '../screens/setup/Setup.screen';
 import { clearRequestedLink, getRequestedLink } from '../services/link.service';
 import { isSetupComplete } from '../services/profile.service';
-import { createNavigator } from './createNavigator';
+import { createNavigation } from './createNavigation';
 import { LINKING } from './linking';
 import { OVERLAY_ROUTES } from './routeLists';
 import { TAB_BAR_HEIGHT } from './TabBar';
@@ -46,13 +41,13 @@ function useNavigationTheme(): Theme {
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const [container] = useState(createNavigationContainerRef<ParamListBase>);
-  const navigator = useMemo(() => createNavigator(container), [container]);
+  const [{ container, navigator }] = useState(createNavigation);
   const hasProfile = useQuery(isSetupComplete);
   const requestedLink = useQuery(getRequestedLink);
   const [isReady, setIsReady] = useState(false);
   const toastOffset = useIsTablet() ? 24 : TAB_BAR_HEIGHT + 16;
 
+  useTimeZoneReload();
   useEffect(() => {
     if (!isReady || requestedLink === undefined) return;
     clearRequestedLink(runtime);

@@ -1,6 +1,7 @@
 import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { DateTimePicker } from './DateTimePicker';
+import type { Device } from './Device';
 import type { Haptics } from './Haptics';
 import type { IdGenerator } from './IdGenerator';
 import type { KeyValueStore } from './KeyValueStore';
@@ -11,6 +12,7 @@ import type { Notifications } from './Notifications';
 export interface Ports {
   billing: Billing;
   clock: Clock;
+  device: Device;
   haptics: Haptics;
   idGenerator: IdGenerator;
   keyValueStore: KeyValueStore;

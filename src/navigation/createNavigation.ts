@@ -1,8 +1,9 @@
 import {
   CommonActions,
+  createNavigationContainerRef,
   getActionFromState,
   StackActions,
-  type NavigationContainerRef,
+  type NavigationContainerRefWithCurrent,
   type ParamListBase,
 } from '@react-navigation/native';
 
@@ -11,7 +12,15 @@ import { LINKING_CONFIG, parseLinkPath } from './linking';
 import { getTabRouteName, isTabName } from './route';
 import { OVERLAY_ROUTES } from './routeLists';
 
-export function createNavigator(container: NavigationContainerRef<ParamListBase>): Navigator {
+interface Navigation {
+  /** The `ref` of the `NavigationContainer` that `navigator` controls. */
+  container: NavigationContainerRefWithCurrent<ParamListBase>;
+  navigator: Navigator;
+}
+
+export function createNavigation(): Navigation {
+  const container = createNavigationContainerRef<ParamListBase>();
+
   function countOverlays(): number {
     return (container.getRootState()?.routes.length ?? 1) - 1;
   }
@@ -39,5 +48,5 @@ export function createNavigator(container: NavigationContainerRef<ParamListBase>
     else if (closeOverlays()) container.dispatch(action);
   }
 
-  return { open: openRoute, openLink, goBack: () => container.goBack() };
+  return { container, navigator: { open: openRoute, openLink, goBack: () => container.goBack() } };
 }
