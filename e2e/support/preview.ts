@@ -12,6 +12,8 @@ export interface PreviewRequest extends PreviewOptions {
 /** Opens the preview at a fixed date. With no `scenario` it is a fresh install. */
 export async function openPreview(page: Page, { path = '/', now = DEFAULT_NOW, ...options }: PreviewRequest) {
   const entries = Object.entries({ panel: 'off', ...options }).filter(([, value]) => value !== undefined);
+  // Disconnects the dev server's live reload, which would restart the app during a test.
+  await page.routeWebSocket(/\/(hot|message)/, () => {});
   await page.clock.setFixedTime(now);
   await page.goto(`${path}?${new URLSearchParams(entries.map(([name, value]) => [name, String(value)]))}`);
   await page.getByRole('heading').last().waitFor({ timeout: 60_000 });

@@ -1,0 +1,92 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'app.renday.tracker';
+const ACCENT_COLOR = '#0560C4';
+const ICON_DIRECTORY = './src/assets/icon';
+const FONT_FILES = ['Regular', 'Medium', 'SemiBold', 'Bold'].map(
+  (weight) => `./src/assets/fonts/Inter-${weight}.ttf`,
+);
+
+/** Apple's required-reason APIs that React Native, MMKV and the Expo modules call, with the reason codes. */
+const ACCESSED_API_REASONS = {
+  UserDefaults: ['CA92.1', '1C8F.1'],
+  FileTimestamp: ['C617.1'],
+  DiskSpace: ['E174.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
+const config: ExpoConfig = {
+  name: 'Renday',
+  slug: 'renday',
+  description: 'Dialysis and transplant log',
+  scheme: 'renday',
+  version,
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  icon: `${ICON_DIRECTORY}/icon.png`,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // Dates and numbers follow the phone's locale although the text is English.
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: true,
+    adaptiveIcon: {
+      foregroundImage: `${ICON_DIRECTORY}/adaptive-icon.png`,
+      monochromeImage: `${ICON_DIRECTORY}/monochrome-icon.png`,
+      backgroundColor: ACCENT_COLOR,
+    },
+    permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'RECEIVE_BOOT_COMPLETED'].map(
+      (name) => `android.permission.${name}`,
+    ),
+    // The project template and Notifee request these, and Renday uses none of them.
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'ACCESS_NOTIFICATION_POLICY',
+    ].map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    [
+      'expo-build-properties',
+      {
+        ios: { enableSceneSupport: true },
+        android: {
+          minSdkVersion: 26,
+          extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'],
+        },
+      },
+    ],
+    ['expo-font', { fonts: FONT_FILES }],
+    [
+      'expo-splash-screen',
+      { image: `${ICON_DIRECTORY}/splash-icon.png`, imageWidth: 160, backgroundColor: ACCENT_COLOR },
+    ],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Renday adds the appointments that you choose to your calendar and keeps them up to date.',
+        remindersPermission: false,
+      },
+    ],
+    './plugins/withAndroidResources',
+  ],
+};
+
+export default config;

@@ -1,0 +1,36 @@
+import type { Page } from '@playwright/test';
+
+import { pressControl, typeText } from './preview';
+
+/** Each function answers one step and continues to the next. */
+const STEP_ANSWERS = {
+  welcome: (page: Page) => pressControl(page, 'Get started'),
+  name: async (page: Page) => {
+    await typeText(page, 'Name', 'Sam Carter');
+    await pressControl(page, 'Continue');
+  },
+  modality: async (page: Page) => {
+    await pressControl(page, 'Manual exchanges', 'radio');
+    await pressControl(page, 'Continue');
+  },
+  units: async (page: Page) => {
+    await pressControl(page, 'Metric', 'radio');
+    await pressControl(page, 'Continue');
+  },
+  fluidLimit: async (page: Page) => {
+    await typeText(page, 'Daily limit', '1500');
+    await pressControl(page, 'Continue');
+  },
+  disclaimer: async (page: Page) => {
+    await pressControl(page, 'I understand and accept', 'checkbox');
+    await pressControl(page, 'Start using Renday');
+  },
+};
+
+/** Answers the steps before `stopStep`, or every step, with a limit of 1,500 mL. */
+export async function answerSetup(page: Page, stopStep?: keyof typeof STEP_ANSWERS) {
+  for (const [step, answerStep] of Object.entries(STEP_ANSWERS)) {
+    if (step === stopStep) return;
+    await answerStep(page);
+  }
+}
