@@ -10,6 +10,7 @@ import type { ScenarioName } from '../scenarios';
 import { ENTITLEMENT_STATES, setEntitlement } from '../scenarios/entitlement';
 import { BillingControls } from './BillingControls';
 import { PanelButton, PanelChoice, PanelSection, type PanelProps } from './controls';
+import { LinkControls } from './LinkControls';
 import { NotificationControls } from './NotificationControls';
 
 interface DeveloperPanelProps extends PanelProps {
@@ -60,6 +61,7 @@ export function DeveloperPanel({ ports, onLoadScenario }: DeveloperPanelProps): 
         />
         <BillingControls ports={ports} />
         <NotificationControls ports={ports} />
+        <LinkControls ports={ports} />
       </ScrollView>
     </View>
   );

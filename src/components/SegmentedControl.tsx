@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string | number>({
           >
             <View
               className={cn(
-                'grow items-center justify-center rounded-[21px] px-1.5 py-1',
+                'grow items-center justify-center rounded-[21px] px-0.5 py-1',
                 isSelected && 'bg-segment',
               )}
             >

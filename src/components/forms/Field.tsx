@@ -29,7 +29,7 @@ export function Field({
   return (
     <View className={cn('gap-1.5', className)}>
       <View className={cn('gap-2', isInline && 'flex-row flex-wrap items-center')}>
-        <View className={cn(isInline && 'shrink grow basis-28')}>
+        <View className={cn(isInline && 'shrink grow basis-24')}>
           <Text variant="label">{label}</Text>
           {hint ? <Text variant="secondary">{hint}</Text> : null}
         </View>

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatNumberInput } from '../../lib/formatNumbers';
 import { parseDecimalInput } from '../../lib/parseDecimalInput';
@@ -14,6 +14,7 @@ import { Field } from './Field';
 import { InputBox } from './InputBox';
 import type { FieldBinding } from './useSchemaForm';
 
+const INLINE_STEPPER_MIN_WIDTH = 360;
 const MINUS_PATTERN = /^\s*[-−]/;
 
 interface NumberFieldProps<Values extends FieldValues> extends FieldBinding<Values, string> {
@@ -49,7 +50,8 @@ export function NumberField<Values extends FieldValues>({
   ...inputProps
 }: NumberFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const isInline = !useIsStacked() && !isFullWidth;
+  const isStepperTooWide = useWindowDimensions().width < INLINE_STEPPER_MIN_WIDTH && step !== undefined;
+  const isInline = !useIsStacked() && !isFullWidth && !isStepperTooWide;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
