@@ -1,1 +1,55 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  sections: { profile: 'About you', tracking: 'Tracking', app: 'App', notices: 'Good to know' },
+  profile: {
+    title: 'About you',
+    saved: 'Profile updated',
+    name: 'Name',
+    nameRequired: 'Enter your name.',
+    modality: 'Dialysis',
+    modalityRequired: 'Choose the one that fits best.',
+    modalityDescriptions: {
+      pdManual: 'Peritoneal, by hand (CAPD)',
+      pdCycler: 'Peritoneal, by machine (APD)',
+      homeHd: 'On your own machine',
+      clinicHd: 'At a clinic or hospital',
+      none: 'Not yet, or after a transplant',
+    },
+  },
+  units: {
+    title: 'Units',
+    saved: 'Units updated',
+    metric: 'Metric',
+    imperial: 'Imperial',
+    list: '{{weight}}, {{temperature}}, {{drink}}',
+    keepDrinksInMl: 'Keep drinks in mL',
+    keepDrinksInMlHint: 'For a fluid limit given in mL or liters.',
+    dialysisNote: 'Dialysis volumes are always in mL.',
+  },
+  fluidLimit: {
+    title: 'Fluid limit',
+    message: 'A change applies from today. Earlier days keep the limit they had.',
+    saved: 'Fluid limit updated',
+    label: 'Daily limit',
+    hint: 'Leave it blank for no limit.',
+    none: 'No limit',
+    perDay: '{{limit}} a day',
+    unusual: 'Is this right? That is very little for a whole day.',
+  },
+  reminders: { title: 'Reminders', subtitle: 'Times and lock screen details' },
+  subscription: {
+    title: 'Subscription',
+    trial_one: 'Free trial, {{count}} day left',
+    trial_other: 'Free trial, {{count}} days left',
+    active: 'Active',
+    lapsed: 'Ended, logging is paused',
+  },
+  notices: {
+    disclaimerTitle: 'Not medical advice',
+    emergencyTitle: 'In an emergency',
+    emergency: 'For chest pain or severe breathlessness, call emergency services right away.',
+    recordsTitle: 'Your records live on this phone',
+    records:
+      'Renday sends them nowhere on its own. Your phone’s backup, if you use one, and phone-to-phone transfer carry them to a new phone. On Android, cloud backup does so only when it is end-to-end encrypted.',
+  },
+};

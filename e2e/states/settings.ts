@@ -1,0 +1,27 @@
+import { pressControl, typeText } from '../support/preview';
+import type { ScreenState } from '../support/screenStates';
+
+const SETTINGS = { path: '/settings', scenario: 'new-patient' } as const;
+
+export const states: ScreenState[] = [
+  { name: 'more', path: '/more', scenario: 'pd-manual' },
+  { name: 'more-empty', path: '/more', scenario: 'new-patient' },
+  { name: 'more-lapsed', path: '/more', scenario: 'pd-manual', entitlement: 'lapsed' },
+  { name: 'settings', ...SETTINGS },
+  { name: 'settings-lapsed', ...SETTINGS, entitlement: 'lapsed' },
+  { name: 'settings-profile', ...SETTINGS, prepare: (page) => pressControl(page, /^Name, /) },
+  {
+    name: 'settings-units',
+    ...SETTINGS,
+    units: 'imperial',
+    prepare: (page) => pressControl(page, /^Units, /),
+  },
+  {
+    name: 'settings-fluid-limit-unusual',
+    ...SETTINGS,
+    prepare: async (page) => {
+      await pressControl(page, /^Fluid limit, /);
+      await typeText(page, 'Daily limit', '150');
+    },
+  },
+];
