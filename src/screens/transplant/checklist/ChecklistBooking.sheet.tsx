@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { DateField } from '../../../components/forms/DateTimeFields';
+import { useSchemaForm } from '../../../components/forms/useSchemaForm';
+import type { ChecklistItem } from '../../../domain/transplant/checklist';
+import { FormSheetLayout } from '../../../layouts/FormSheet.layout';
+import { MissingRecordSheet } from '../../../layouts/MissingRecord';
+import { useOpenedRecord } from '../../../layouts/useOpenedRecord';
+import { useChecklistActions } from './useChecklistActions';
+
+function BookingForm({ item }: { item: ChecklistItem }): ReactElement {
+  const { t } = useTranslation();
+  const { updateItem } = useChecklistActions();
+  const label = t('checklist.booking.date');
+  const form = useSchemaForm(
+    z.object({ bookedOn: z.string().min(1, t('forms.errors.required', { label })) }),
+    {
+      bookedOn: item.bookedOn ?? '',
+    },
+  );
+
+  function removeBooking(): boolean {
+    return updateItem(item, { ...item, bookedOn: undefined }, t('checklist.booking.deleted'));
+  }
+
+  return (
+    <FormSheetLayout
+      title={t('checklist.booking.title')}
+      subtitle={item.title}
+      form={form}
+      onSave={(booking) =>
+        updateItem(item, { ...item, ...booking }, t('checklist.saved', { title: item.title }))
+      }
+      onDelete={item.bookedOn ? removeBooking : undefined}
+    >
+      <DateField control={form.control} name="bookedOn" label={label} />
+    </FormSheetLayout>
+  );
+}
+
+export function ChecklistBookingSheet({ itemId }: { itemId: string }): ReactElement {
+  const item = useOpenedRecord('checklistItem', itemId);
+  return item ? <BookingForm item={item} /> : <MissingRecordSheet />;
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+
+import { useReminderPermission } from '../../../components/reminders/useReminderPermission';
+import { useRuntime } from '../../../contexts/runtime';
+import { useDeleteRecord, useWrite } from '../../../contexts/useWrite';
+import type { ChecklistItem } from '../../../domain/transplant/checklist';
+import { addCompletion, removeCompletion, reopenItem } from '../../../domain/transplant/checklistCompletions';
+import type { CalendarDate } from '../../../lib/dates';
+import { getToday } from '../../../services/clock.service';
+import { deleteRecord, saveRecord } from '../../../services/records.service';
+import {
+  addStandardChecklist,
+  countMissingStandardItems,
+  saveChecklistItem,
+  type ChecklistItemDetails,
+} from '../../../services/transplant/checklist.service';
+
+/** Each action returns false when its write failed or was refused. */
+interface ChecklistActions {
+  /** Replaces `item` with `updated`. With a `message`, the toast offers Undo. */
+  updateItem(item: ChecklistItem, updated: ChecklistItem, message?: string): boolean;
+  markDone(item: ChecklistItem, date: CalendarDate): boolean;
+  /** The one-tap action, which also asks for the permission that the item's reminders need. */
+  markDoneToday(item: ChecklistItem): boolean;
+  markNotDone(item: ChecklistItem): boolean;
+  deleteCompletion(item: ChecklistItem, date: CalendarDate): boolean;
+  /** Adds an item, or edits `item`. */
+  saveDetails(details: ChecklistItemDetails, item?: ChecklistItem): boolean;
+  deleteItem(item: ChecklistItem): boolean;
+  addStandardItems(): boolean;
+}
+
+export function useChecklistActions(): ChecklistActions {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const runWrite = useWrite();
+  const deleteWithUndo = useDeleteRecord();
+  const requestReminderPermission = useReminderPermission();
+
+  function updateItem(item: ChecklistItem, updated: ChecklistItem, message?: string): boolean {
+    return runWrite({
+      write: () => saveRecord(runtime, 'checklistItem', updated),
+      undo: () => saveRecord(runtime, 'checklistItem', item),
+      message,
+    });
+  }
+
+  function markDone(item: ChecklistItem, date: CalendarDate): boolean {
+    return updateItem(item, addCompletion(item, date), t('checklist.markedDone', { title: item.title }));
+  }
+
+  function markDoneToday(item: ChecklistItem): boolean {
+    const isSaved = markDone(item, getToday(runtime));
+    if (isSaved && item.validityMonths !== undefined) requestReminderPermission();
+    return isSaved;
+  }
+
+  return {
+    updateItem,
+    markDone,
+    markDoneToday,
+    markNotDone: (item) =>
+      updateItem(
+        item,
+        reopenItem(item, getToday(runtime)),
+        t('checklist.markedNotDone', { title: item.title }),
+      ),
+    deleteCompletion: (item, date) =>
+      updateItem(item, removeCompletion(item, date), t('checklist.completion.deleted')),
+    saveDetails: (details, item) =>
+      runWrite({
+        write: () => saveChecklistItem(runtime, details, item),
+        message: t(item ? 'checklist.saved' : 'checklist.added', { title: details.title }),
+      }),
+    deleteItem: ({ id, title }) => deleteWithUndo('checklistItem', id, t('checklist.deleted', { title })),
+    addStandardItems: () =>
+      runWrite({
+        write: addStandardChecklist,
+        undo: (_, addedIds) => addedIds.forEach((id) => deleteRecord(runtime, 'checklistItem', id)),
+        message: t('checklist.standard.added', { count: countMissingStandardItems(runtime) }),
+      }),
+  };
+}

@@ -1,0 +1,106 @@
+import {
+  compareItems,
+  evaluateItem,
+  INITIAL_CHECKLIST_PROGRESS,
+  summarizeChecklist,
+  type ChecklistEntry,
+  type ChecklistGroup,
+  type ChecklistItem,
+  type ChecklistSummary,
+} from '../../domain/transplant/checklist';
+import { STANDARD_CHECKLIST } from '../../domain/transplant/standardChecklist';
+import { t } from '../../i18n';
+import { compareStrings } from '../../lib/collections';
+import type { CalendarDate } from '../../lib/dates';
+import { getToday } from '../clock.service';
+import { saveRecord } from '../records.service';
+import type { ReminderSource } from '../reminders/reminderSource';
+import type { Runtime } from '../runtime';
+import { addDefaultItems, getNextOrder } from './checklistItems';
+import { listExpiryReminders } from './checklistReminders';
+
+/** The fields of the item form. */
+export type ChecklistItemDetails = Pick<ChecklistItem, 'title' | 'group' | 'validityMonths' | 'notes'>;
+
+/** An item that is expired or due soon. */
+export interface ChecklistAttention {
+  id: string;
+  item: ChecklistItem;
+  status: 'expired' | 'dueSoon';
+  validUntil: CalendarDate;
+}
+
+function listItems(runtime: Runtime): ChecklistItem[] {
+  return runtime.records.list('checklistItem').sort(compareItems);
+}
+
+function listGroupItems(runtime: Runtime, group: ChecklistGroup): ChecklistItem[] {
+  return listItems(runtime).filter((item) => item.group === group);
+}
+
+/** Returns every item with today's status, in display order. */
+export function listChecklistEntries(runtime: Runtime): ChecklistEntry[] {
+  const today = getToday(runtime);
+  return listItems(runtime).map((item) => evaluateItem(item, today));
+}
+
+export function getChecklistSummary(runtime: Runtime): ChecklistSummary {
+  return summarizeChecklist(listChecklistEntries(runtime));
+}
+
+/** Sorted by `validUntil`, so expired items come first. */
+export function listChecklistAttention(runtime: Runtime): ChecklistAttention[] {
+  return listChecklistEntries(runtime)
+    .flatMap(({ id, item, status, expiry }) =>
+      expiry && (status === 'expired' || status === 'dueSoon')
+        ? [{ id, item, status, validUntil: expiry.validUntil }]
+        : [],
+    )
+    .sort((left, right) => compareStrings(left.validUntil, right.validUntil));
+}
+
+export function countMissingStandardItems(runtime: Runtime): number {
+  return STANDARD_CHECKLIST.filter(({ id }) => !runtime.records.get('checklistItem', id)).length;
+}
+
+/** Adds the standard items that the checklist lacks and returns their ids. */
+export function addStandardChecklist(runtime: Runtime): string[] {
+  const drafts = STANDARD_CHECKLIST.map((item, order) => ({
+    ...INITIAL_CHECKLIST_PROGRESS,
+    ...item,
+    order,
+    title: t(`checklist.standardItems.${item.id}.title`),
+  }));
+  return addDefaultItems(runtime, 'checklistItem', drafts);
+}
+
+/** Adds an item, or edits `item`. An item that is new to its group goes to the end of the group. */
+export function saveChecklistItem(
+  runtime: Runtime,
+  details: ChecklistItemDetails,
+  item?: ChecklistItem,
+): ChecklistItem {
+  const order =
+    item?.group === details.group ? item.order : getNextOrder(listGroupItems(runtime, details.group));
+  return saveRecord(runtime, 'checklistItem', { ...INITIAL_CHECKLIST_PROGRESS, ...item, ...details, order });
+}
+
+/** Swaps `item` with the previous (`offset` -1) or next (`offset` 1) item of its group, if there is one. */
+export function moveChecklistItem(runtime: Runtime, item: ChecklistItem, offset: -1 | 1): void {
+  const items = listGroupItems(runtime, item.group);
+  const index = items.findIndex(({ id }) => id === item.id);
+  if (index === -1 || items[index + offset] === undefined) return;
+
+  const firstOrder = items[0]?.order ?? 0;
+  items.splice(index + offset, 0, ...items.splice(index, 1));
+  // Renumbering, unlike exchanging two values, also separates items that have the same order.
+  items.forEach((groupItem, newIndex) => {
+    const order = firstOrder + newIndex;
+    if (groupItem.order !== order) saveRecord(runtime, 'checklistItem', { ...groupItem, order });
+  });
+}
+
+export const checklistReminderSource: ReminderSource = {
+  topics: ['checklistItem'],
+  listReminders: (runtime, window) => listItems(runtime).flatMap((item) => listExpiryReminders(item, window)),
+};
