@@ -1,7 +1,46 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../../components/Row';
+import { useNavigator } from '../../../contexts/navigator';
+import { useQuery, useToday } from '../../../contexts/useQuery';
+import { formatDayAndTime } from '../../../i18n/format';
+import { formatSessionUf, joinParts } from '../../../i18n/formatDialysis';
+import { getLastSession } from '../../../services/dialysis.service';
+import { findProfile } from '../../../services/profile.service';
 
 export function LastSessionRow(): ReactElement {
-  return <Row title="" />;
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const today = useToday();
+  const session = useQuery(getLastSession);
+  const isOnDialysis = useQuery(findProfile)?.modality !== 'none';
+
+  if (!session) {
+    return (
+      <Row
+        icon={RefreshCw}
+        tone="dialysis"
+        title={t(isOnDialysis ? 'dialysis.home.emptyTitle' : 'common.modality.none')}
+        subtitle={t(isOnDialysis ? 'dialysis.home.emptyMessage' : 'dialysis.home.noDialysisMessage')}
+        requiresWrite={isOnDialysis}
+        onPress={() => navigator.open(isOnDialysis ? 'DialysisForm' : 'Dialysis')}
+      />
+    );
+  }
+
+  return (
+    <Row
+      icon={RefreshCw}
+      tone="dialysis"
+      title={
+        session.isUnfinished
+          ? t('dialysis.home.unfinished')
+          : joinParts([t(`dialysis.home.last.${session.kind}`), formatSessionUf(session)])
+      }
+      subtitle={formatDayAndTime(session.startAt, today)}
+      onPress={() => navigator.open('DialysisSession', { sessionId: session.id })}
+    />
+  );
 }
