@@ -1,3 +1,18 @@
+import { CareContactScreen } from '../../screens/careTeam/CareContact.screen';
+import { CareContactFormSheet } from '../../screens/careTeam/CareContactForm.sheet';
+import { CareTeamScreen } from '../../screens/careTeam/CareTeam.screen';
+import { HandOffFailedSheet } from '../../screens/careTeam/HandOffFailed.sheet';
+import { CoordinatorPickerSheet } from '../../screens/transplant/coordinator/CoordinatorPicker.sheet';
+import { TransplantEventSheet } from '../../screens/transplant/events/TransplantEvent.sheet';
+import { TransplantEventsScreen } from '../../screens/transplant/events/TransplantEvents.screen';
 import type { RouteTable } from '../route';
 
-export const careTeamRoutes = {} satisfies RouteTable;
+export const careTeamRoutes = {
+  CareTeam: { component: CareTeamScreen, tab: 'More', path: 'care-team' },
+  CareContact: { component: CareContactScreen, tab: 'More', path: 'care-team/contact/:contactId' },
+  CareContactForm: { component: CareContactFormSheet, presentation: 'sheet', path: 'care-team/new' },
+  HandOffFailed: { component: HandOffFailedSheet, presentation: 'sheet' },
+  CoordinatorPicker: { component: CoordinatorPickerSheet, presentation: 'sheet' },
+  TransplantEvents: { component: TransplantEventsScreen, tab: 'More', path: 'transplant/events' },
+  TransplantEvent: { component: TransplantEventSheet, presentation: 'sheet', path: 'transplant/events/new' },
+} satisfies RouteTable;

@@ -1,0 +1,85 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconButton } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { RowGroup } from '../../../components/RowGroup';
+import { useNavigator } from '../../../contexts/navigator';
+import { useQuery } from '../../../contexts/useQuery';
+import { ListLayout } from '../../../layouts/List.layout';
+import { PageLayout } from '../../../layouts/Page.layout';
+import { usePageLimit } from '../../../layouts/usePageLimit';
+import {
+  listPendingTransfusions,
+  listReportedEvents,
+  listUnreportedEvents,
+} from '../../../services/transplant/event.service';
+import { CoordinatorCard } from '../coordinator/CoordinatorCard';
+import { EventRow } from './EventRow';
+import { TransfusionSampleRow } from './TransfusionSampleRow';
+
+const EVENTS_PER_PAGE = 20;
+
+export function TransplantEventsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { limit, loadNextPage } = usePageLimit(EVENTS_PER_PAGE);
+  const unreportedEvents = useQuery(listUnreportedEvents);
+  const reportedEvents = useQuery(listReportedEvents, limit);
+  const pendingTransfusions = useQuery(listPendingTransfusions);
+
+  const addProps = {
+    icon: Plus,
+    requiresWrite: true,
+    label: t('careTeam.events.add'),
+    onPress: () => navigator.open('TransplantEvent'),
+  };
+  const headerProps = {
+    title: t('careTeam.events.title'),
+    subtitle: t('careTeam.events.subtitle'),
+    action: <IconButton variant="solid" {...addProps} />,
+  };
+  const sections = [
+    { key: 'unreported', title: t('careTeam.events.unreported'), items: unreportedEvents },
+    { key: 'reported', title: t('careTeam.events.reported'), items: reportedEvents },
+  ].filter(({ items }) => items.length > 0);
+
+  if (sections.length === 0) {
+    return (
+      <PageLayout {...headerProps}>
+        <CoordinatorCard />
+        <EmptyState
+          icon={MessageCircle}
+          tone="success"
+          title={t('careTeam.events.emptyTitle')}
+          message={t('careTeam.events.emptyMessage')}
+        >
+          <Button {...addProps} />
+        </EmptyState>
+      </PageLayout>
+    );
+  }
+
+  return (
+    <ListLayout
+      {...headerProps}
+      top={
+        <>
+          <CoordinatorCard />
+          {pendingTransfusions.length > 0 && (
+            <RowGroup>
+              {pendingTransfusions.map((transfusion) => (
+                <TransfusionSampleRow key={transfusion.id} transfusion={transfusion} />
+              ))}
+            </RowGroup>
+          )}
+        </>
+      }
+      sections={sections}
+      renderRow={(event) => <EventRow event={event} />}
+      onEndReached={reportedEvents.length === limit ? loadNextPage : undefined}
+    />
+  );
+}
