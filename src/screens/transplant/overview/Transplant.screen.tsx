@@ -1,0 +1,113 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LapsedBanner } from '../../../components/LapsedBanner';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
+import { useIsStacked, useIsTablet } from '../../../components/theme';
+import { useNavigator } from '../../../contexts/navigator';
+import { useQuery } from '../../../contexts/useQuery';
+import { hasListingEnded, type ListingStatus } from '../../../domain/transplant/listing';
+import { PageLayout } from '../../../layouts/Page.layout';
+import { getListing, getTransplant } from '../../../services/transplant/listing.service';
+import { ChecklistTile } from '../checklist/ChecklistTile';
+import { CoordinatorCard } from '../coordinator/CoordinatorCard';
+import { StopRemindersToggle } from '../listing/StopRemindersToggle';
+import { TransplantReviewRows } from '../listing/TransplantReviewRows';
+import { PraTile } from '../pra/PraTile';
+import { AttentionSection } from './AttentionSection';
+import { StatusHero } from './StatusHero';
+import { TransplantPath } from './TransplantPath';
+
+function ReviewSection(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View>
+        <SectionHeader title={t('transplant.listingEnd.reviewTitle')} />
+        <Text variant="secondary" className="px-1.5">
+          {t('transplant.listingEnd.reviewHint')}
+        </Text>
+      </View>
+      <TransplantReviewRows />
+    </>
+  );
+}
+
+function LinkRows({ status }: { status: ListingStatus }): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    <RowGroup>
+      {(status === 'evaluating' || status === 'onHold') && (
+        <Row
+          icon={PhoneIncoming}
+          tone="success"
+          title={t('transplant.call.title')}
+          subtitle={t('transplant.overview.callHint')}
+          onPress={() => navigator.open('TransplantCall')}
+        />
+      )}
+      <Row
+        icon={MessageSquareText}
+        tone="success"
+        title={t('careTeam.events.title')}
+        subtitle={t('transplant.overview.eventsHint')}
+        onPress={() => navigator.open('TransplantEvents')}
+      />
+      <Row
+        icon={ClipboardList}
+        tone="success"
+        title={t('transplant.listing.title')}
+        subtitle={t('transplant.overview.listingHint')}
+        onPress={() => navigator.open('Listing')}
+      />
+    </RowGroup>
+  );
+}
+
+export function TransplantScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isTablet = useIsTablet();
+  const isStacked = useIsStacked();
+  const listing = useQuery(getListing);
+  const { centerName } = useQuery(getTransplant);
+  const { status, currentChange } = listing;
+  const columnClasses = isTablet ? 'flex-1 gap-3' : 'gap-3';
+
+  return (
+    <PageLayout title={t('transplant.title')} subtitle={centerName} isWide={isTablet}>
+      <LapsedBanner />
+      <View className={isTablet ? 'flex-row items-start gap-3' : 'gap-3'}>
+        <View className={columnClasses}>
+          {currentChange && status !== 'notStarted' ? (
+            <StatusHero listing={listing} change={currentChange} />
+          ) : (
+            <TransplantPath />
+          )}
+          {status === 'transplanted' && <ReviewSection />}
+          {hasListingEnded(status) && (
+            <RowGroup>
+              <StopRemindersToggle />
+            </RowGroup>
+          )}
+          <AttentionSection status={status} />
+        </View>
+        <View className={columnClasses}>
+          <View className={isStacked ? 'gap-3' : 'flex-row gap-3'}>
+            <ChecklistTile />
+            <PraTile />
+          </View>
+          <CoordinatorCard />
+          <LinkRows status={status} />
+        </View>
+      </View>
+    </PageLayout>
+  );
+}
