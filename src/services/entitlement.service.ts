@@ -17,6 +17,16 @@ export const storeSubscriptionValue = defineDeviceValue('storeSubscription', sto
   isSubscribed: false,
 });
 
+/**
+ * The earliest possible start of a lapse: the end of the last confirmed subscription, or this installation's
+ * setup. A new phone therefore never reports the restored history as lapsed.
+ */
+export const earliestLapseStartValue = defineDeviceValue(
+  'earliestLapseStart',
+  instantSchema.optional(),
+  undefined,
+);
+
 export class WriteLockedError extends Error {
   constructor() {
     super('write refused: entitlement.state is lapsed');
@@ -33,7 +43,11 @@ function getTrialStart(runtime: Runtime): Instant {
 
 /** Stores the trial start on the device, where erasing or restoring records cannot reset it. */
 export function persistTrialStart(runtime: Runtime): void {
-  runtime.deviceState.set(trialStartValue, getTrialStart(runtime));
+  const { deviceState } = runtime;
+  deviceState.set(trialStartValue, getTrialStart(runtime));
+  if (!deviceState.get(earliestLapseStartValue)) {
+    deviceState.set(earliestLapseStartValue, getNow(runtime).toISOString());
+  }
 }
 
 export function getEntitlement(runtime: Runtime): Entitlement {

@@ -5,9 +5,12 @@ import { instantSchema } from '../record';
 
 export const TRIAL_DAY_COUNT = 14;
 
-/** What the app store last reported. `expiresAt` is absent on Android, where only a server can read it. */
+/** What the app store last reported. */
 export const storeSubscriptionSchema = z.object({
   isSubscribed: z.boolean(),
+  /** The start of the current uninterrupted subscription. */
+  startedAt: instantSchema.optional(),
+  /** Absent on Android, where only a server can read it. */
   expiresAt: instantSchema.optional(),
 });
 

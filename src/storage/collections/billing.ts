@@ -1,1 +1,6 @@
-export const billingCollections = {};
+import { lapsedPeriodSchema } from '../../domain/entitlement/lapsedPeriod';
+import { defineCollection } from './defineCollection';
+
+export const billingCollections = {
+  lapsedPeriod: defineCollection(lapsedPeriodSchema),
+};
