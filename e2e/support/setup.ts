@@ -23,7 +23,7 @@ const STEP_ANSWERS = {
   },
   disclaimer: async (page: Page) => {
     await pressControl(page, 'I understand and accept', 'checkbox');
-    await pressControl(page, 'Start using Renday');
+    await pressControl(page, 'Finish setup');
   },
 };
 

@@ -76,8 +76,8 @@ describe('validation', () => {
 
   it('creates no profile until the disclaimer is accepted', async () => {
     const runtime = await runSetup({ stopStep: 'disclaimer' });
-    await pressControl('Start using Renday');
-    expect(screen.getByText('Check this box to continue.')).toBeOnTheScreen();
+    await pressControl('Finish setup');
+    expect(screen.getByText('Accept to finish setup.')).toBeOnTheScreen();
     expect(findProfile(runtime)).toBeUndefined();
   });
 });

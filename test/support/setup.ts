@@ -30,7 +30,7 @@ const STEP_ANSWERS = {
 
 export async function acceptDisclaimer() {
   await pressControl('I understand and accept', 'checkbox');
-  await pressControl('Start using Renday');
+  await pressControl('Finish setup');
 }
 
 /** Renders a fresh install and answers the steps before `stopStep`, or every step. */

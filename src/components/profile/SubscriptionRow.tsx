@@ -16,7 +16,7 @@ export function SubscriptionRow(): ReactElement {
     <Row
       icon={CreditCard}
       tone="labs"
-      title={t('settings.subscription.title')}
+      title={t('paywall.title')}
       subtitle={t(`settings.subscription.${state}`, { count: trialDaysLeft })}
       onPress={() => navigator.open('Paywall')}
     />

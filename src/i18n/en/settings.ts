@@ -36,9 +36,8 @@ export const settings = {
     perDay: '{{limit}} a day',
     unusual: 'Is this right? That is very little for a whole day.',
   },
-  reminders: { title: 'Reminders', subtitle: 'Times and lock screen details' },
+  remindersSubtitle: 'Times and lock screen details',
   subscription: {
-    title: 'Subscription',
     trial_one: 'Free trial, {{count}} day left',
     trial_other: 'Free trial, {{count}} days left',
     active: 'Active',

@@ -30,8 +30,8 @@ export const setup = {
   disclaimer: {
     title: 'Before you start',
     accept: 'I understand and accept',
-    notAccepted: 'Check this box to continue.',
-    start: 'Start using Renday',
+    notAccepted: 'Accept to finish setup.',
+    start: 'Finish setup',
     trial_one: 'Your free trial runs for {{count}} day. You pay only if you choose a plan.',
     trial_other: 'Your free trial runs for {{count}} days. You pay only if you choose a plan.',
   },

@@ -74,8 +74,8 @@ export function SettingsScreen(): ReactElement | null {
         <Row
           icon={Bell}
           tone="warning"
-          title={t('settings.reminders.title')}
-          subtitle={t('settings.reminders.subtitle')}
+          title={t('reminders.title')}
+          subtitle={t('settings.remindersSubtitle')}
           onPress={() => navigator.open('Reminders')}
         />
         <SubscriptionRow />

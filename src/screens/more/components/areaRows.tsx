@@ -34,7 +34,7 @@ export function TransplantRow(): ReactElement {
     <Row
       icon={HeartHandshake}
       tone="success"
-      title={t('more.transplant.title')}
+      title={t('transplant.title')}
       subtitle={formatSubtitle()}
       onPress={() => navigator.open('Transplant')}
     />
@@ -49,9 +49,9 @@ export function CareTeamRow(): ReactElement {
     <Row
       icon={Users}
       tone="dialysis"
-      title={t('more.careTeam.title')}
+      title={t('careTeam.title')}
       subtitle={
-        contactCount === 0 ? t('more.careTeam.empty') : t('more.careTeam.count', { count: contactCount })
+        contactCount === 0 ? t('more.noContacts') : t('careTeam.contactCount', { count: contactCount })
       }
       onPress={() => navigator.open('CareTeam')}
     />
@@ -89,7 +89,7 @@ export function RemindersRow(): ReactElement {
     <Row
       icon={Bell}
       tone="warning"
-      title={t('settings.reminders.title')}
+      title={t('reminders.title')}
       subtitle={
         nextReminder
           ? t('more.reminders.next', { time: formatDayAndTime(nextReminder.at, today) })

@@ -12,7 +12,7 @@ import { Logo } from '../../../components/Logo';
 import { ProgressRing } from '../../../components/ProgressRing';
 import type { IconComponent, Tone } from '../../../components/theme';
 
-const SIZE = 272;
+const SIZE = 260;
 const BADGE_SIZE = 52;
 const ARC_RADIUS = (SIZE - BADGE_SIZE) / 2;
 const ARC_WIDTH = 3;
@@ -40,7 +40,7 @@ export function WelcomeIllustration(): ReactElement {
       <View className="items-center justify-center" style={{ width: SIZE, height: SIZE }}>
         <View className="absolute size-160 rounded-full border-160 border-accent-foreground/8" />
         <View className="absolute size-160 rounded-full border-120 border-accent-foreground/8" />
-        <Logo size={168} />
+        <Logo size={160} />
         <View className="absolute opacity-25">
           <ProgressRing
             arcDegrees={ARC_DEGREES}
