@@ -53,4 +53,16 @@ export const states: ScreenState[] = [
     path: `${path}/dental`,
     prepare: (page) => pressControl(page, /^Booked for, /),
   },
+  {
+    name: 'checklist-bag',
+    ...listed,
+    path: '/transplant/call',
+    prepare: (page) => page.getByRole('button', { name: 'Add to the bag' }).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'checklist-bag-sheet',
+    ...listed,
+    path: '/transplant/call',
+    prepare: (page) => pressControl(page, 'Phone charger'),
+  },
 ];

@@ -32,11 +32,10 @@ function ChecklistItemForm({ item }: { item: ChecklistItem | undefined }): React
   const { saveDetails } = useChecklistActions();
   const requestReminderPermission = useReminderPermission();
   const nameLabel = t('checklist.form.name');
-  const validityField = { label: t('checklist.detail.validity'), unit: t('checklist.form.monthsUnit') };
   const form = useSchemaForm(
     z.object({
       title: requireInput(nameLabel, createTextInput(nameLabel)),
-      validityMonths: createNumberInput({ ...validityField, ...VALIDITY_BOUNDS_MONTHS }),
+      validityMonths: createNumberInput({ label: t('checklist.form.monthCount'), ...VALIDITY_BOUNDS_MONTHS }),
       group: z.enum(CHECKLIST_GROUPS),
       notes: createNoteInput(),
     }),
@@ -63,7 +62,8 @@ function ChecklistItemForm({ item }: { item: ChecklistItem | undefined }): React
           control={form.control}
           name="validityMonths"
           hint={t('checklist.form.validityHint')}
-          {...validityField}
+          label={t('checklist.detail.validity')}
+          unit={t('checklist.form.monthsUnit')}
         />
         <Text variant="secondary">{t('checklist.form.reminderHint', { dayCount: DUE_SOON_DAY_COUNT })}</Text>
       </View>

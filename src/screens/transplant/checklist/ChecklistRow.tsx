@@ -6,7 +6,7 @@ import { StatusPill } from '../../../components/StatusPill';
 import { useToday } from '../../../contexts/useQuery';
 import { isCurrent, type ChecklistEntry } from '../../../domain/transplant/checklist';
 import { CheckButton } from './CheckButton';
-import { describeDates } from './checklistText';
+import { formatRowSubtitle } from './checklistText';
 import { STATUS_STYLES } from './statusStyles';
 import { useChecklistActions } from './useChecklistActions';
 
@@ -28,7 +28,7 @@ export function ChecklistRow({ entry, isSelected, onPress }: ChecklistRowProps):
   return (
     <DeletableRow
       title={item.title}
-      subtitle={describeDates(entry, today).join('\n')}
+      subtitle={formatRowSubtitle(entry, today)}
       leading={
         <CheckButton
           label={t('checklist.checkbox', { title: item.title })}

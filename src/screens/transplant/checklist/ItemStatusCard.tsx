@@ -13,7 +13,7 @@ import { useNavigator } from '../../../contexts/navigator';
 import { useToday } from '../../../contexts/useQuery';
 import { isCurrent, type ChecklistEntry } from '../../../domain/transplant/checklist';
 import { findStandardItem } from '../../../domain/transplant/standardChecklist';
-import { describeDates } from './checklistText';
+import { formatItemHeadline } from './checklistText';
 import { STATUS_STYLES } from './statusStyles';
 import { useChecklistActions } from './useChecklistActions';
 
@@ -73,12 +73,6 @@ export function ItemStatusCard({ entry }: { entry: ChecklistEntry }): ReactEleme
   const today = useToday();
   const { item, status } = entry;
   const standardItem = findStandardItem(item.id);
-  const undatedHeadlines = {
-    toDo: t('checklist.detail.notDone'),
-    notNeeded: t('checklist.detail.notCounted'),
-  };
-  const headline =
-    status === 'toDo' || status === 'notNeeded' ? undatedHeadlines[status] : describeDates(entry, today)[0];
 
   return (
     <Card>
@@ -86,7 +80,7 @@ export function ItemStatusCard({ entry }: { entry: ChecklistEntry }): ReactEleme
         <StatusPill {...STATUS_STYLES[status]} label={t(`checklist.status.${status}`)} />
       </View>
       <View className="gap-1">
-        {headline ? <Text variant="stat">{headline}</Text> : null}
+        <Text variant="stat">{formatItemHeadline(entry, today)}</Text>
         {standardItem && (
           <Text tone="muted">{t(`checklist.standardItems.${standardItem.id}.description`)}</Text>
         )}

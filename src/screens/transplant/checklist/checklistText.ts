@@ -1,5 +1,6 @@
 import type { ChecklistEntry } from '../../../domain/transplant/checklist';
 import { t } from '../../../i18n';
+import { formatDay } from '../../../i18n/format';
 import type { CalendarDate } from '../../../lib/dates';
 import { formatShortDate } from '../../../lib/formatDates';
 
@@ -15,12 +16,27 @@ export function describeBooking(bookedOn: CalendarDate, today: CalendarDate): st
   });
 }
 
-/** Returns the dates that explain the entry's status, most important first. */
-export function describeDates({ item, expiry }: ChecklistEntry, today: CalendarDate): string[] {
-  if (item.isNotNeeded) return [];
-  const lines: string[] = [];
-  if (expiry) lines.push(describeValidity(expiry.validUntil, today));
-  else if (item.doneAt) lines.push(t('checklist.dates.done', { date: formatShortDate(item.doneAt, today) }));
+function describeCompletion(doneAt: CalendarDate | undefined, today: CalendarDate): string {
+  return doneAt ? t('checklist.dates.done', { date: formatShortDate(doneAt, today) }) : t('common.done');
+}
+
+export function formatItemHeadline({ item, status, expiry }: ChecklistEntry, today: CalendarDate): string {
+  if (status === 'notNeeded') return t('checklist.detail.notCounted');
+  if (expiry) return describeValidity(expiry.validUntil, today);
+  if (item.done) return describeCompletion(item.doneAt, today);
+  return item.bookedOn ? describeBooking(item.bookedOn, today) : t('checklist.detail.notDone');
+}
+
+/** Adds to the row's status pill without repeating it. Empty for an item with no date to show. */
+export function formatRowSubtitle({ item, status, expiry }: ChecklistEntry, today: CalendarDate): string {
+  if (status === 'notNeeded') return '';
+  if (!item.done) return item.bookedOn ? formatDay(item.bookedOn, today) : '';
+
+  const lines = [
+    expiry && status !== 'expired'
+      ? describeValidity(expiry.validUntil, today)
+      : describeCompletion(item.doneAt, today),
+  ];
   if (item.bookedOn) lines.push(describeBooking(item.bookedOn, today));
-  return lines;
+  return lines.join('\n');
 }
