@@ -38,12 +38,7 @@ export function DialysisScheduleSheet(): ReactElement {
     <FormSheetLayout
       title={t('reminders.dialysis.formTitle')}
       form={form}
-      onSave={(values) =>
-        runWrite({
-          write: () => saveDialysisSchedule(runtime, values),
-          message: t('reminders.dialysis.saved'),
-        })
-      }
+      onSave={(values) => runWrite({ write: () => saveDialysisSchedule(runtime, values) })}
       onSaved={requestPermission}
       onDelete={
         schedule &&

@@ -48,10 +48,22 @@ export function ReminderDetailsSheet(): ReactElement {
     <SheetLayout
       title={t('reminders.details.offerTitle')}
       footer={
-        <>
-          <Button size="large" label={t('reminders.details.accept')} onPress={showDetails} />
-          <Button variant="neutral" label={t('reminders.details.decline')} onPress={navigator.goBack} />
-        </>
+        // One row, because a toast from the save that opened this sheet would cover an upper button.
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            size="large"
+            variant="neutral"
+            className="max-w-full grow px-2"
+            label={t('reminders.details.decline')}
+            onPress={navigator.goBack}
+          />
+          <Button
+            size="large"
+            className="max-w-full grow px-2"
+            label={t('reminders.details.accept')}
+            onPress={showDetails}
+          />
+        </View>
       }
     >
       <Text tone="muted">{t('reminders.details.offerMessage')}</Text>

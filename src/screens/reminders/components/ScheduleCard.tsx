@@ -1,3 +1,4 @@
+import { cn } from 'heroui-native/utils';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +37,14 @@ export function ScheduleCard({ schedule }: { schedule: DialysisSchedule }): Reac
       </View>
       <View className="flex-row flex-wrap gap-2">
         {times.map((time) => (
-          <View key={time} className={`min-w-[45%] grow rounded-2xl px-3 py-3 ${TINT_CLASSES[tone]}`}>
+          <View
+            key={time}
+            className={cn(
+              'grow rounded-2xl px-1 py-3',
+              isStacked ? 'basis-full' : 'basis-[45%]',
+              TINT_CLASSES[tone],
+            )}
+          >
             <Text variant="stat" tone={tone} className="text-center">
               {formatClockTime(time)}
             </Text>
