@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { calculateAverage, calculateSum, groupBy } from '../../lib/collections';
+import { calculateSum, groupBy } from '../../lib/collections';
 import { toCalendarDate, type CalendarDate } from '../../lib/dates';
 import type { Bounds, Measure } from '../../lib/measures';
 import { createIntegerSchema, instantSchema, recordSchema } from '../record';
@@ -41,16 +41,6 @@ export function sumFluidMl(entries: readonly FluidEntry[]): number {
 
 export function groupFluidByDate(entries: readonly FluidEntry[]): Map<CalendarDate, FluidEntry[]> {
   return groupBy(entries, (entry) => toCalendarDate(entry.at));
-}
-
-/** Averages the logged days before `today`, which is incomplete. Returns `undefined` when there is none. */
-export function averageFullDays(
-  totals: readonly FluidTotal[],
-  today: CalendarDate,
-): { averageMl: number; dayCount: number } | undefined {
-  const fullDays = totals.filter(({ date }) => date < today);
-  const averageMl = calculateAverage(fullDays.map((day) => day.totalMl));
-  return averageMl === undefined ? undefined : { averageMl, dayCount: fullDays.length };
 }
 
 /** Returns the one-tap amounts in mL: 50, 100 and 250 mL, or 2, 4 and 8 fl oz. */
