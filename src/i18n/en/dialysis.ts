@@ -13,8 +13,8 @@ export const dialysis = {
   sessionName: {
     pdManual: 'Manual exchange',
     pdCycler: 'Cycler night',
-    homeHd: 'Home hemodialysis',
-    clinicHd: 'In-center hemodialysis',
+    homeHd: 'Home HD session',
+    clinicHd: 'Center HD session',
   },
   other: 'Other',
   bagColor: { yellow: 'yellow bag', green: 'green bag', red: 'red bag', purple: 'purple bag' },

@@ -36,14 +36,14 @@ export interface SessionFormValues extends Record<Exclude<NumericFieldName, 'dur
   notes: string;
 }
 
-export interface SessionFormContext {
+interface SessionFormContext {
   /** The values that the form opened with, and the selected kind. */
   initial: SessionDraft;
   weightMeasure: Measure;
   getLatestStart(): Instant;
 }
 
-export interface ParsedSessionForm {
+interface ParsedSessionForm {
   /** An invalid field is absent. */
   draft: SessionDraft;
   errors: Partial<Record<keyof SessionFormValues, string>>;
