@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
+import { useColor } from './theme';
 import { Touchable } from './Touchable';
 
 export interface ToggleProps {
@@ -26,6 +27,7 @@ export function Toggle({
   requiresWrite,
   className = 'px-4',
 }: ToggleProps): ReactElement {
+  const trackColors: [string, string] = [useColor('muted'), useColor('accent')];
   return (
     <Touchable
       role="switch"
@@ -44,7 +46,13 @@ export function Toggle({
         {description ? <Text variant="secondary">{description}</Text> : null}
       </View>
       <View aria-hidden className="pointer-events-none">
-        <Switch isSelected={isOn} isDisabled={isDisabled} focusable={false} tabIndex={-1} />
+        <Switch
+          animation={{ backgroundColor: { value: trackColors } }}
+          isSelected={isOn}
+          isDisabled={isDisabled}
+          focusable={false}
+          tabIndex={-1}
+        />
       </View>
     </Touchable>
   );

@@ -10,7 +10,11 @@ import type { FieldBinding } from './useSchemaForm';
 interface ChoiceFieldProps<Values extends FieldValues> extends FieldBinding<Values, string | number | null> {
   label: string;
   hint?: string;
-  options: readonly (Option<string | number> & { accessibleName?: string; adornment?: ReactNode })[];
+  options: readonly (Option<string | number> & {
+    accessibleName?: string;
+    adornment?: ReactNode;
+    className?: string;
+  })[];
   /** Pressing the selected chip sets the value to `null`. */
   isClearable?: boolean;
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatWeekday } from '../../lib/formatDates';
 import { Chip } from '../Chip';
 import { Field } from './Field';
 import type { FieldBinding } from './useSchemaForm';
 
+const ONE_ROW_MIN_WIDTH = 375;
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 /** Holds a sorted list of weekdays, 0 for Sunday through 6 for Saturday. */
@@ -16,6 +17,8 @@ export function WeekdaysField<Values extends FieldValues>({
   label,
 }: FieldBinding<Values, number[]> & { label: string }): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const { width, fontScale } = useWindowDimensions();
+  const isOneRow = width >= ONE_ROW_MIN_WIDTH && fontScale <= 1;
   const selected: number[] = field.value;
 
   function toggleWeekday(toggled: number): void {
@@ -33,7 +36,7 @@ export function WeekdaysField<Values extends FieldValues>({
             accessibleName={formatWeekday(weekday, 'weekday')}
             isSelected={selected.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}
-            className="px-1"
+            className={isOneRow ? 'px-0' : 'grow-0 basis-[23.5%] px-0'}
           />
         ))}
       </View>
