@@ -8,6 +8,8 @@ import { useAnnouncement } from '../useAnnouncement';
 
 /** The readout stays after the finger lifts, so that a tap is enough to read it. */
 const READOUT_TIMEOUT_MS = 3000;
+/** A larger readout would not fit between the plot and the top of its card. */
+const MAX_READOUT_FONT_SCALE = 1.5;
 
 export interface Readout {
   title: string;
@@ -33,10 +35,15 @@ function ReadoutBubble({ readout, position }: { readout: Readout; position: numb
     <View className="absolute inset-x-0 bottom-full flex-row">
       <View style={{ flexGrow: position }} />
       <View className="shrink rounded-xl bg-foreground px-3 py-1.5">
-        <Text variant="axis" tone="surface">
+        <Text variant="secondary" tone="surface" maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}>
           {readout.title}
         </Text>
-        <Text variant="caption" tone="surface" maxFontSizeMultiplier={1.5} className="tabular-nums">
+        <Text
+          variant="caption"
+          tone="surface"
+          maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
+          className="tabular-nums"
+        >
           {readout.lines.join('\n')}
         </Text>
       </View>

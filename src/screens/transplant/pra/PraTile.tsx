@@ -31,7 +31,7 @@ export function PraTile(): ReactElement {
       caption={getCaption()}
       onPress={() => navigator.open('PraHistory')}
     >
-      {entries.length > 1 && <Sparkline points={toPraPoints(entries)} tone="labs" height={20} />}
+      <Sparkline points={toPraPoints(entries)} tone="labs" height={20} />
     </SummaryTile>
   );
 }
