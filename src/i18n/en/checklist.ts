@@ -103,9 +103,9 @@ const bag = {
   name: 'What to bring',
   starterItems: {
     documents: 'ID and insurance card',
-    medications: 'Medications and their list',
+    medications: 'Medication list',
     charger: 'Phone charger',
-    clothes: 'Loose clothes and slippers',
+    clothes: 'Clothes and slippers',
     toiletries: 'Toiletries and glasses',
     contacts: 'List of people to call',
   },
@@ -143,11 +143,12 @@ export const checklist = {
     group: '{{currentCount}} of {{applicableCount}}',
     allCurrent: 'Everything here is up to date. Your center decides on listing.',
     noneApply: 'Every item is marked not needed.',
+    // No-break spaces keep each count with its label.
     counts: {
-      expired: '{{count}} expired',
-      dueSoon: '{{count}} due soon',
-      booked: '{{count}} booked',
-      toDo: '{{count}} to do',
+      expired: '{{count}}\u00a0expired',
+      dueSoon: '{{count}}\u00a0due\u00a0soon',
+      booked: '{{count}}\u00a0booked',
+      toDo: '{{count}}\u00a0to\u00a0do',
     },
   },
   filter: {
