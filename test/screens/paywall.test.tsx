@@ -102,6 +102,13 @@ describe('Paywall', () => {
     expect(getHeading('You’re subscribed')).toBeOnTheScreen();
   });
 
+  it('confirms a restored subscription', async () => {
+    const billing = await renderLapsedPaywall();
+    billing.isSubscribed = true;
+    await pressControl('Restore purchases');
+    expect(screen.getByText('Subscription restored')).toBeOnTheScreen();
+  });
+
   it('says when there is nothing to restore', async () => {
     await renderLapsedPaywall();
     await pressControl('Restore purchases');

@@ -25,14 +25,14 @@ export const paywall = {
     name: { annual: 'Annual', sixMonth: 'Six months', quarterly: 'Quarterly', monthly: 'Monthly' },
     period: { annual: 'a year', sixMonth: 'every 6 months', quarterly: 'every 3 months', monthly: 'a month' },
     billedPrice: '{{price}} {{period}}',
-    monthlyPrice: 'About {{price}} a month',
-    shortest: 'The shortest plan',
+    monthlyPrice: '{{price}} a month',
+    shortest: 'Most flexible',
     savings: 'Save {{percent}}%',
     trialNote:
-      'Every plan comes with the same {{days}}-day free trial, which starts once, at setup. Payment starts on the day you subscribe.',
+      'All plans share one {{days}}-day free trial, counted from setup. Payment starts the day you subscribe.',
   },
   subscribe: 'Subscribe',
-  subscribeTerms: '{{billedPrice}}, starting today. Renews until you cancel.',
+  subscribeTerms: '{{billedPrice}}. Renews until canceled.',
   restore: 'Restore purchases',
   manage: 'Manage subscription',
   renewalTerms:
@@ -41,8 +41,8 @@ export const paywall = {
     title: 'With any plan',
     dialysis: 'Log dialysis, fluid and vitals',
     medications: 'Track medications and refills',
-    labs: 'Add lab results and see trends',
-    transplant: 'Keep your transplant list current',
+    labs: 'Add lab results',
+    transplant: 'Follow your transplant progress',
   },
   free: {
     title: 'Always yours, without paying',
@@ -55,6 +55,7 @@ export const paywall = {
     title: 'Waiting for approval',
     message: 'The store has not confirmed your payment yet. Your plan starts as soon as it does.',
   },
+  restored: { title: 'Subscription restored', message: 'You can log on this phone.' },
   nothingToRestore: {
     title: 'No subscription found',
     message: 'Check that this phone uses the store account that you subscribed with.',

@@ -8,34 +8,21 @@ import Share from 'lucide-react-native/icons/share-2';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { LegalPage, LegalSection } from './components/LegalPage';
+import { LegalPage } from './components/LegalPage';
 
 const SECTIONS = [
-  ['storage', Smartphone],
-  ['backups', HardDrive],
-  ['sync', Cloud],
-  ['health', HeartPulse],
-  ['calendar', Calendar],
-  ['reminders', Bell],
-  ['sharing', Share],
-  ['payment', CreditCard],
-  ['erasing', Trash],
+  { key: 'privacy.sections.storage', icon: Smartphone },
+  { key: 'privacy.sections.backups', icon: HardDrive },
+  { key: 'privacy.sections.sync', icon: Cloud },
+  { key: 'privacy.sections.health', icon: HeartPulse },
+  { key: 'privacy.sections.calendar', icon: Calendar },
+  { key: 'privacy.sections.reminders', icon: Bell },
+  { key: 'privacy.sections.sharing', icon: Share },
+  { key: 'privacy.sections.payment', icon: CreditCard },
+  { key: 'privacy.sections.erasing', icon: Trash },
 ] as const;
 
 export function PrivacyScreen(): ReactElement {
-  const { t } = useTranslation(undefined, { keyPrefix: 'paywall.privacy' });
-  return (
-    <LegalPage title={t('title')} headline={t('headline')} summary={t('summary')}>
-      {SECTIONS.map(([key, icon]) => (
-        <LegalSection
-          key={key}
-          icon={icon}
-          title={t(`sections.${key}.title`)}
-          text={t(`sections.${key}.text`)}
-        />
-      ))}
-    </LegalPage>
-  );
+  return <LegalPage documentKey="privacy" sections={SECTIONS} />;
 }

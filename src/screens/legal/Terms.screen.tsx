@@ -6,32 +6,19 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Scale from 'lucide-react-native/icons/scale';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { LegalPage, LegalSection } from './components/LegalPage';
+import { LegalPage } from './components/LegalPage';
 
 const SECTIONS = [
-  ['purpose', Stethoscope],
-  ['accuracy', Bell],
-  ['trial', Clock],
-  ['renewal', CreditCard],
-  ['refunds', RotateCcw],
-  ['records', BookOpen],
-  ['license', Scale],
+  { key: 'terms.sections.purpose', icon: Stethoscope },
+  { key: 'terms.sections.accuracy', icon: Bell },
+  { key: 'terms.sections.trial', icon: Clock },
+  { key: 'terms.sections.renewal', icon: CreditCard },
+  { key: 'terms.sections.refunds', icon: RotateCcw },
+  { key: 'terms.sections.records', icon: BookOpen },
+  { key: 'terms.sections.license', icon: Scale },
 ] as const;
 
 export function TermsScreen(): ReactElement {
-  const { t } = useTranslation(undefined, { keyPrefix: 'paywall.terms' });
-  return (
-    <LegalPage title={t('title')} headline={t('headline')} summary={t('summary')}>
-      {SECTIONS.map(([key, icon]) => (
-        <LegalSection
-          key={key}
-          icon={icon}
-          title={t(`sections.${key}.title`)}
-          text={t(`sections.${key}.text`)}
-        />
-      ))}
-    </LegalPage>
-  );
+  return <LegalPage documentKey="terms" sections={SECTIONS} />;
 }

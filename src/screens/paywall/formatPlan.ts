@@ -6,7 +6,7 @@ export function formatBilledPrice({ id, displayPrice }: Plan): string {
   return t('paywall.plans.billedPrice', { price: displayPrice, period: t(`paywall.plans.period.${id}`) });
 }
 
-/** "About $3.33 a month" */
+/** "$3.33 a month" */
 export function formatPlanDetail(plan: Plan): string {
   if (plan.id === 'monthly') return t('paywall.plans.shortest');
   const formatter = new Intl.NumberFormat(undefined, { style: 'currency', currency: plan.currencyCode });

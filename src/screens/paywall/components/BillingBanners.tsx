@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
@@ -30,29 +31,44 @@ export function FailureBanner({
   );
 }
 
+const NOTICE_STYLES = {
+  pending: { icon: Hourglass, tone: 'accent' },
+  nothingToRestore: { icon: Info, tone: 'accent' },
+  restored: { icon: CircleCheck, tone: 'success' },
+} as const;
+
+function NoticeBanner({ notice }: { notice: keyof typeof NOTICE_STYLES }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      isAlert
+      {...NOTICE_STYLES[notice]}
+      title={t(`paywall.${notice}.title`)}
+      message={t(`paywall.${notice}.message`)}
+    />
+  );
+}
+
 interface OutcomeBannerProps {
   request: BillingRequest;
   isSubscribed: boolean;
 }
 
-/** A cancelled request needs no message, and `EntitlementSummary` shows a new subscription. */
 export function OutcomeBanner({ request, isSubscribed }: OutcomeBannerProps): ReactElement | null {
-  const { t } = useTranslation();
   const { name, outcome, startRequest } = request;
-  const isSuperseded = isSubscribed && name === 'purchase';
-  if (!name || !outcome || isSuperseded) return null;
+  if (!name || !outcome) return null;
+  // `EntitlementSummary` shows a new subscription, which also supersedes an earlier pending or failed purchase.
+  if (isSubscribed && name === 'purchase') return null;
 
-  if (outcome.status === 'failed') {
-    return <FailureBanner failure={outcome.failure} onRetry={() => startRequest(name)} />;
+  switch (outcome.status) {
+    case 'failed':
+      return <FailureBanner failure={outcome.failure} onRetry={() => startRequest(name)} />;
+    case 'subscribed':
+      return isSubscribed ? <NoticeBanner notice="restored" /> : null;
+    case 'pending':
+    case 'nothingToRestore':
+      return isSubscribed ? null : <NoticeBanner notice={outcome.status} />;
+    default:
+      return null;
   }
-  if (isSubscribed || (outcome.status !== 'pending' && outcome.status !== 'nothingToRestore')) return null;
-  return (
-    <Banner
-      isAlert
-      icon={outcome.status === 'pending' ? Hourglass : Info}
-      tone="accent"
-      title={t(`paywall.${outcome.status}.title`)}
-      message={t(`paywall.${outcome.status}.message`)}
-    />
-  );
 }

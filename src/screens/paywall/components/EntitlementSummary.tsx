@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Logo } from '../../../components/Logo';
 import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -47,9 +46,8 @@ export function EntitlementSummary({ entitlement }: { entitlement: Entitlement }
   useAnnouncement(title);
 
   return (
-    <View className="items-center gap-2 px-2 pb-1">
-      <Logo size={64} />
-      <Text variant="title" role="heading" className="mt-1 text-center">
+    <View className="items-center gap-2 px-2 pb-2">
+      <Text variant="title" role="heading" className="text-center">
         {title}
       </Text>
       <View className="flex-row">

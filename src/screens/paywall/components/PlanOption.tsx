@@ -41,22 +41,15 @@ export function PlanOption({
       disabled={isDisabled}
       onPress={onSelect}
       className={cn(
-        'min-h-18 flex-row items-center gap-3 rounded-3xl border-2 bg-surface px-3.5 py-2.5',
+        'min-h-18 flex-row items-center gap-3 rounded-3xl border-2 bg-surface px-3.5 py-3',
         isSelected ? 'border-accent opacity-100' : 'border-transparent',
       )}
     >
       <CheckCircle isChecked={isSelected} />
       <View className={cn('flex-1', isStacked ? 'gap-1' : 'flex-row items-center gap-2')}>
         <View className={cn(!isStacked && 'flex-1')}>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text variant="label">{name}</Text>
-            {savings && (
-              <Text variant="caption" tone="success">
-                {savings}
-              </Text>
-            )}
-          </View>
-          <Text variant="secondary">{detail}</Text>
+          <Text variant="label">{name}</Text>
+          {!isStacked && <Text variant="secondary">{detail}</Text>}
         </View>
         <View className={cn(!isStacked && 'items-end')}>
           <Text variant="heading" className="tabular-nums">
@@ -64,7 +57,19 @@ export function PlanOption({
           </Text>
           <Text variant="secondary">{t(`paywall.plans.period.${plan.id}`)}</Text>
         </View>
+        {savings && isStacked && (
+          <Text variant="caption" tone="success">
+            {savings}
+          </Text>
+        )}
       </View>
+      {savings && !isStacked && (
+        <View className="absolute -top-2.5 left-13 rounded-full bg-success px-2 py-px">
+          <Text variant="axis" tone="onFill" className="font-semibold">
+            {savings}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }

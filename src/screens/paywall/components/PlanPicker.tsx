@@ -15,7 +15,7 @@ import { PlanOption } from './PlanOption';
 function LoadingCard(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card className="min-h-78 items-center justify-center">
+    <Card className="min-h-86 items-center justify-center">
       <Spinner color={useColor('accent')} aria-hidden />
       <Text role="status" tone="muted" className="text-center">
         {t('paywall.plans.loading')}
@@ -46,7 +46,7 @@ export function PlanPicker({
   const { plans } = plansState;
   return (
     <>
-      <View role="radiogroup" aria-label={t('paywall.plans.label')} className="gap-2">
+      <View role="radiogroup" aria-label={t('paywall.plans.label')} className="gap-3.5">
         {plans.map((plan) => (
           <PlanOption
             key={plan.id}
