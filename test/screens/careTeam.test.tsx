@@ -108,3 +108,16 @@ describe('contact form', () => {
     expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
   });
 });
+
+describe('safety prompt in a form', () => {
+  it('keeps the typed values after a failed call', async () => {
+    const runtime = await renderWithNurse('/dialysis/new');
+    runtime.ports.linkOpener.hasHandler = false;
+    await typeText('Drain volume', '2210');
+    await pressControl('Cloudy', 'radio');
+    await pressControl('Call Dana Okafor');
+    expect(screen.getByText(NURSE.phone)).toBeOnTheScreen();
+    await pressControl('Close');
+    expect(screen.getByDisplayValue('2210')).toBeOnTheScreen();
+  });
+});

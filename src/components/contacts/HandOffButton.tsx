@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HandOffKind } from '../../services/careTeam.service';
-import { IconButton } from '../Button';
-import type { IconComponent } from '../theme';
+import { Button, IconButton } from '../Button';
+import { useIsStacked, type IconComponent } from '../theme';
 import { useHandOff } from './useHandOff';
 
 export const HAND_OFF_ICONS: Record<HandOffKind, IconComponent> = {
@@ -22,15 +22,22 @@ interface HandOffButtonProps {
   value: string;
 }
 
-/** A round Call, E-mail or Directions button for a row. */
+/** A row's Call, E-mail or Directions button: round, or labelled when large text puts it on its own line. */
 export function HandOffButton({ kind, name, value }: HandOffButtonProps): ReactElement {
   const { t } = useTranslation();
   const handOff = useHandOff();
-  return (
-    <IconButton
-      icon={HAND_OFF_ICONS[kind]}
-      label={t(`careTeam.handOff.${kind}.namedAction`, { name })}
-      onPress={() => handOff[kind](value)}
+  const isStacked = useIsStacked();
+  const accessibleName = t(`careTeam.handOff.${kind}.namedAction`, { name });
+  const props = { icon: HAND_OFF_ICONS[kind], onPress: () => handOff[kind](value) };
+  return isStacked ? (
+    <Button
+      {...props}
+      size="small"
+      variant="neutral"
+      label={t(`careTeam.handOff.${kind}.action`)}
+      accessibleName={accessibleName}
     />
+  ) : (
+    <IconButton {...props} label={accessibleName} />
   );
 }

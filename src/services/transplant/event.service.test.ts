@@ -111,7 +111,11 @@ describe('listPendingTransfusions', () => {
   it('is empty after the patient stops the sample reminders', () => {
     const runtime = createTestRuntime();
     addTransfusion(runtime);
-    saveListingChange(runtime, { status: 'transplanted', date: '2027-01-11', areRemindersStopped: true });
+    saveListingChange(runtime, {
+      status: 'transplanted',
+      statusChangedAt: '2027-01-11',
+      areRemindersStopped: true,
+    });
     expect(listPendingTransfusions(runtime)).toEqual([]);
   });
 
