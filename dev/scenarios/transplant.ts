@@ -54,8 +54,9 @@ export function seedTransplant({ runtime, modality, today }: Scenario): void {
   }
   updateProfile(runtime, { bloodType: 'O+', allergies: 'Penicillin' });
   updateTransplant(runtime, {
+    coordinatorId: 'coordinator',
     centerName: 'Lakeside Transplant Center',
-    centerPhone: '(555) 010-0199',
-    centerAddress: '400 Lakeside Avenue, Springfield',
+    centerPhone: '(202) 555-0199',
+    centerAddress: '400 Shore Drive, Lakeside',
   });
 }

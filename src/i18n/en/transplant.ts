@@ -46,7 +46,7 @@ export const transplant = {
     set: 'Set your waiting-time date',
     setHint: 'Choose the date that your wait counts from.',
     explanation:
-      'It keeps counting during a hold and stops at transplant or removal. It can’t tell how long the wait will be. Your center’s record is the official one.',
+      'It keeps counting during a hold and stops at transplant or removal. It can’t tell how long you will wait. Your center keeps the official count.',
     basisLabel: 'Count from',
     basis: {
       dialysisStart: { name: 'Dialysis start', description: 'The day regular dialysis began' },
@@ -66,7 +66,6 @@ export const transplant = {
     subtitle: 'As your center last told you',
     change: 'Change status',
     timeline: 'Timeline',
-    current: 'Current',
     emptyTimeline: 'Each change of status is kept here, with its date.',
     details: 'Center and medical details',
     form: {
@@ -75,14 +74,13 @@ export const transplant = {
       date: 'Date it changed',
       notCurrent: 'This is before {{date}}, so your current status stays “{{status}}”.',
     },
-    saved: 'Status saved: {{status}}',
+    saved: 'Status saved',
     deleted: 'Status change deleted',
   },
   hold: {
     reason: 'Reason for the hold',
     liftCondition: 'What would lift it',
     followUpOn: 'Follow-up reminder',
-    followUpHint: 'A day to ask the center about it',
     followUpTooEarly: 'Follow-up reminder can’t be before the hold began.',
     followUp: 'Follow up on the hold',
     followUpDue: 'Due {{date}}',
@@ -122,7 +120,7 @@ export const transplant = {
     saved: 'Blood type and allergies saved',
   },
   listingEnd: {
-    reviewTitle: 'Review with your transplant team',
+    reviewTitle: 'Review with your team',
     reviewHint: 'These often change after a transplant. Renday has changed nothing.',
     fluidLimit: 'Fluid limit',
     currentLimit: 'Now {{amount}} a day',
@@ -147,8 +145,8 @@ export const transplant = {
     statusSince: 'Since {{date}}',
     sinceTransplant: 'Since your transplant',
     transplantDay: 'The day of your transplant',
-    eventsHint: 'Transfusion, infection, travel and more',
-    callHint: 'Who to call, what to say, what to pack',
+    eventsHint: 'Transfusion, infection, travel',
+    callHint: 'Number, answers and bag',
     listingHint: 'Timeline, center and blood type',
   },
   path: {
@@ -174,7 +172,6 @@ export const transplant = {
   call: {
     title: 'When the call comes',
     subtitle: 'Works without a connection',
-    onCall: 'On call: {{phone}}',
     noPhone: 'No on-call number yet',
     call: 'Call',
     callCenter: 'Call {{name}}',
@@ -190,6 +187,6 @@ export const transplant = {
     event: '{{name}}, {{date}}',
     editMedical: 'Edit blood type and allergies',
     advice:
-      'The call can come at any hour, and from a number you don’t know. Ask whether to stop eating and drinking, and which medicines to take.',
+      'The call may come from a number you don’t know. Ask whether to stop eating and drinking, and which medicines to take.',
   },
 };

@@ -165,6 +165,14 @@ describe('stopped reminders', () => {
     expect(areRemindersStopped(runtime)).toBe(false);
   });
 
+  it('stay stopped when a transplant follows a removal', () => {
+    const runtime = createListedRuntime();
+    addChange(runtime, 'removed', '2026-01-12');
+    setRemindersStopped(runtime, true);
+    addChange(runtime, 'transplanted', '2026-12-01');
+    expect(areRemindersStopped(runtime)).toBe(true);
+  });
+
   it('resume when the removal is corrected to a hold', () => {
     const runtime = createListedRuntime();
     const removal = addChange(runtime, 'removed', '2026-01-12');

@@ -65,8 +65,11 @@ export function saveListingChange(
   draft: Omit<Draft<ListingChange>, 'sequence'> & { sequence?: number },
 ): ListingChange {
   const lastSequence = Math.max(0, ...listListingChanges(runtime).map(({ sequence }) => sequence));
+  const inheritsStop =
+    draft.id === undefined && hasListingEnded(draft.status) && areRemindersStopped(runtime);
   return saveRecord(runtime, 'listingChange', {
     ...draft,
+    areRemindersStopped: inheritsStop ? true : draft.areRemindersStopped,
     sequence: draft.sequence ?? lastSequence + 1,
     hold: draft.status === 'onHold' ? draft.hold : undefined,
   });

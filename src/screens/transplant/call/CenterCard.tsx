@@ -46,7 +46,7 @@ export function CenterCard(): ReactElement {
         onPress: () => handOff.directions(centerAddress),
       }
     : { ...addProps, label: t('transplant.call.addAddress') };
-  const buttonClasses = isStacked ? undefined : 'flex-1 px-2';
+  const buttonClasses = isStacked ? undefined : 'min-w-[48%] grow px-2';
 
   return (
     <Card>
@@ -55,7 +55,7 @@ export function CenterCard(): ReactElement {
         <View className="flex-1">
           <Text variant="label">{centerName}</Text>
           <Text variant="secondary" selectable>
-            {centerPhone ? t('transplant.call.onCall', { phone: centerPhone }) : t('transplant.call.noPhone')}
+            {centerPhone ?? t('transplant.call.noPhone')}
           </Text>
           {centerAddress ? (
             <Text variant="secondary" selectable>
@@ -73,7 +73,7 @@ export function CenterCard(): ReactElement {
           className="-mr-2"
         />
       </View>
-      <View className={isStacked ? 'gap-2' : 'flex-row gap-2'}>
+      <View className={isStacked ? 'gap-2' : 'flex-row flex-wrap gap-2'}>
         <Button size="large" className={buttonClasses} {...callProps} />
         <Button size="large" className={buttonClasses} {...directionsProps} />
       </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { useReminderPermission } from '../../../components/reminders/useReminderPermission';
@@ -52,7 +53,9 @@ export function HoldFollowUpSheet(): ReactElement {
     <SheetLayout title={t('transplant.hold.followUp')}>
       <Text tone="muted">{t('transplant.hold.advice')}</Text>
       <HoldDetails hold={change.hold} />
-      <CoordinatorCard />
+      <View className="-mx-4 -my-2">
+        <CoordinatorCard />
+      </View>
       <Button
         size="large"
         tone="success"

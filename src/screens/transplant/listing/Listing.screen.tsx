@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { LISTING_STATUS_STYLES } from '../../../components/ListingStatusPill';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -16,8 +17,8 @@ import { findProfile } from '../../../services/profile.service';
 import { getListing, getTransplant } from '../../../services/transplant/listing.service';
 import { HoldDetails } from './HoldDetails';
 import { ListingTimeline } from './ListingTimeline';
-import { StatusCard } from './StatusCard';
 import { StatusHeading } from './StatusHeading';
+import { TintedCard } from './TintedCard';
 import { WaitingTimeSection } from './WaitingTimeSection';
 
 function DetailRows(): ReactElement {
@@ -60,7 +61,7 @@ export function ListingScreen(): ReactElement {
 
   return (
     <PageLayout title={t('transplant.listing.title')} subtitle={t('transplant.listing.subtitle')}>
-      <StatusCard status={listing.status}>
+      <TintedCard tone={LISTING_STATUS_STYLES[listing.status].tone}>
         <StatusHeading listing={listing} />
         <Text>{t(`transplant.status.${listing.status}.description`)}</Text>
         <HoldDetails hold={listing.currentChange?.hold} />
@@ -69,7 +70,7 @@ export function ListingScreen(): ReactElement {
           label={t('transplant.listing.change')}
           onPress={() => navigator.open('ListingChangeForm')}
         />
-      </StatusCard>
+      </TintedCard>
       {listing.period && <WaitingTimeSection waitingTime={listing.waitingTime} />}
       <SectionHeader title={t('transplant.listing.timeline')} />
       <ListingTimeline />

@@ -9,6 +9,7 @@ import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useReminderPermission } from '../../../components/reminders/useReminderPermission';
 import { useNavigator } from '../../../contexts/navigator';
 import { useRuntime } from '../../../contexts/runtime';
+import { hideToast } from '../../../contexts/toast';
 import { useQuery, useToday } from '../../../contexts/useQuery';
 import { useDeleteRecord, useWrite } from '../../../contexts/useWrite';
 import {
@@ -25,13 +26,19 @@ import { useOpenedRecord } from '../../../layouts/useOpenedRecord';
 import { addCalendarMonths } from '../../../lib/dates';
 import { formatDate } from '../../../lib/formatDates';
 import { deleteRecord } from '../../../services/records.service';
-import { getListing, saveListingChange } from '../../../services/transplant/listing.service';
+import { getListing, saveListingChange, type Listing } from '../../../services/transplant/listing.service';
 import { createListingChangeInput, type ListingChangeOutput } from './listingChangeInput';
 import { StatusField } from './StatusField';
 
 interface ListingChangeFormProps {
   change: ListingChange | undefined;
   initialStatus: ListingStatus | undefined;
+}
+
+/** Returns the sheet that follows a change of the current status, if there is one. */
+function getNextRoute({ status, waitingTime }: Listing): 'ListingEnd' | 'WaitingTimeForm' | undefined {
+  if (hasListingEnded(status)) return 'ListingEnd';
+  return isListed(status) && !waitingTime ? 'WaitingTimeForm' : undefined;
 }
 
 function ListingChangeForm({ change, initialStatus }: ListingChangeFormProps): ReactElement {
@@ -62,16 +69,18 @@ function ListingChangeForm({ change, initialStatus }: ListingChangeFormProps): R
       write: () => saveListingChange(runtime, { ...change, ...output }),
       undo: (_, saved) =>
         change ? saveListingChange(runtime, change) : deleteRecord(runtime, 'listingChange', saved.id),
-      message: t('transplant.listing.saved', { status: formatListingStatus(output.status) }),
+      message: t('transplant.listing.saved'),
     });
   }
 
   function openNextStep(): void {
     const listing = getListing(runtime);
-    const hasStatusChanged = listing.status !== previousStatus;
-    if (hasStatusChanged && hasListingEnded(listing.status)) navigator.open('ListingEnd');
-    if (hasStatusChanged && isListed(listing.status) && !listing.waitingTime)
-      navigator.open('WaitingTimeForm');
+    const nextRoute = listing.status === previousStatus ? undefined : getNextRoute(listing);
+    if (nextRoute) {
+      // The toast would cover the last control of the next sheet.
+      hideToast(runtime);
+      navigator.open(nextRoute);
+    }
     if (listing.currentChange?.hold?.followUpOn) requestReminderPermission();
   }
 
@@ -106,7 +115,6 @@ function ListingChangeForm({ change, initialStatus }: ListingChangeFormProps): R
             control={control}
             name="followUpOn"
             label={t('transplant.hold.followUpOn')}
-            hint={t('transplant.hold.followUpHint')}
             isClearable
           />
         </>

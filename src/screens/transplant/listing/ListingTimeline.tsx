@@ -45,7 +45,6 @@ export function ListingTimeline(): ReactElement {
           }
           title={formatListingStatus(status)}
           subtitle={[formatDate(statusChangedAt), hold?.reason, note].filter(Boolean).join('\n')}
-          value={index === 0 ? t('transplant.listing.current') : undefined}
           requiresWrite
           onPress={() => navigator.open('ListingChangeForm', { changeId: id })}
           onDelete={() => deleteWithUndo('listingChange', id, t('transplant.listing.deleted'))}

@@ -37,8 +37,10 @@ function WaitingTimeForm({ period }: { period: ListingPeriod }): ReactElement {
   const { field: basisField } = useController({ control: form.control, name: 'basis' });
 
   function selectBasis(basis: WaitingTimeStart['basis']): void {
-    basisField.onChange(basis);
+    // The listing date is prefilled, so it must not stay behind under another name.
     if (basis === 'listingDate') form.setValue('date', listedOn, { shouldValidate: true });
+    else if (basisField.value === 'listingDate') form.setValue('date', '');
+    basisField.onChange(basis);
   }
 
   return (

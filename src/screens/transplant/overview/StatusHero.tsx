@@ -8,11 +8,12 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
+import { LISTING_STATUS_STYLES } from '../../../components/ListingStatusPill';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useNavigator } from '../../../contexts/navigator';
 import { useToday } from '../../../contexts/useQuery';
-import { isListed, type ListingChange } from '../../../domain/transplant/listing';
+import { isFollowUpDue, isListed, type ListingChange } from '../../../domain/transplant/listing';
 import { calculateElapsedTime, type ElapsedTime } from '../../../domain/transplant/waitingTime';
 import {
   formatElapsedTime,
@@ -22,8 +23,8 @@ import {
 import { formatDate } from '../../../lib/formatDates';
 import type { Listing } from '../../../services/transplant/listing.service';
 import { HoldDetails } from '../listing/HoldDetails';
-import { StatusCard } from '../listing/StatusCard';
 import { StatusHeading } from '../listing/StatusHeading';
+import { TintedCard } from '../listing/TintedCard';
 import { PathProgress } from './TransplantPath';
 
 interface StatusHeroProps {
@@ -107,6 +108,13 @@ function StatusBody({ listing, change }: StatusHeroProps): ReactElement {
           {waitingTime}
           {description}
           <HoldDetails hold={change.hold} />
+          {!isFollowUpDue(change.hold, today) && (
+            <Button
+              tone="warning"
+              label={t('transplant.hold.followUp')}
+              onPress={() => navigator.open('HoldFollowUp')}
+            />
+          )}
         </>
       );
     case 'transplanted':
@@ -127,8 +135,13 @@ function StatusBody({ listing, change }: StatusHeroProps): ReactElement {
       return (
         <>
           {description}
-          <Text tone="muted">{t('transplant.listingEnd.recordsKept')}</Text>
           {waitingTime}
+          <Button
+            variant="neutral"
+            requiresWrite
+            label={t('transplant.listing.change')}
+            onPress={() => navigator.open('ListingChangeForm')}
+          />
         </>
       );
   }
@@ -140,7 +153,7 @@ export function StatusHero({ listing, change }: StatusHeroProps): ReactElement {
   const navigator = useNavigator();
   const since = t('transplant.since', { date: formatDate(change.statusChangedAt) });
   return (
-    <StatusCard status={change.status}>
+    <TintedCard tone={LISTING_STATUS_STYLES[change.status].tone}>
       <Touchable
         label={`${formatListingStatus(change.status)}, ${since}`}
         accessibilityHint={t('transplant.listing.title')}
@@ -151,6 +164,6 @@ export function StatusHero({ listing, change }: StatusHeroProps): ReactElement {
         <Icon icon={ChevronRight} tone="muted" />
       </Touchable>
       <StatusBody listing={listing} change={change} />
-    </StatusCard>
+    </TintedCard>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LapsedBanner } from '../../../components/LapsedBanner';
+import { NotificationBanner } from '../../../components/reminders/NotificationBanner';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -97,6 +98,7 @@ export function TransplantScreen(): ReactElement {
               <StopRemindersToggle />
             </RowGroup>
           )}
+          <NotificationBanner />
           <AttentionSection status={status} />
         </View>
         <View className={columnClasses}>

@@ -12,8 +12,8 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useIsStacked } from '../../../components/theme';
 import { useNavigator } from '../../../contexts/navigator';
-import { StatusCard } from '../listing/StatusCard';
 import { TimelineMarker } from '../listing/TimelineMarker';
+import { TintedCard } from '../listing/TintedCard';
 
 const STEPS = [
   { id: 'referral', icon: Signpost },
@@ -59,7 +59,7 @@ export function TransplantPath(): ReactElement {
   const navigator = useNavigator();
   const isStacked = useIsStacked();
   return (
-    <StatusCard status="active">
+    <TintedCard tone="success">
       <View className="gap-1">
         <Text variant="stat" role="heading">
           {t('transplant.path.title')}
@@ -101,6 +101,6 @@ export function TransplantPath(): ReactElement {
           onPress={() => navigator.open('ListingChangeForm', { status: 'active' })}
         />
       </View>
-    </StatusCard>
+    </TintedCard>
   );
 }
