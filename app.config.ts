@@ -74,7 +74,12 @@ const config: ExpoConfig = {
     ['expo-font', { fonts: FONT_FILES }],
     [
       'expo-splash-screen',
-      { image: `${ICON_DIRECTORY}/splash-icon.png`, imageWidth: 160, backgroundColor: ACCENT_COLOR },
+      {
+        image: `${ICON_DIRECTORY}/splash-icon.png`,
+        imageWidth: 160,
+        backgroundColor: '#F5F5F5',
+        dark: { backgroundColor: '#060607' },
+      },
     ],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [

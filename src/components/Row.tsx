@@ -54,8 +54,13 @@ export function Row({
   const body = (
     <>
       {icon && !isStacked && <IconTile icon={icon} tone={tone} />}
-      <View className={cn('flex-1', isStacked ? 'items-start gap-1' : 'flex-row items-center gap-3')}>
-        <View className={isStacked ? 'self-stretch' : 'flex-1'}>
+      <View
+        className={cn(
+          'flex-1',
+          isStacked ? 'items-start gap-1' : 'flex-row flex-wrap items-center gap-x-3 gap-y-1',
+        )}
+      >
+        <View className={isStacked ? 'self-stretch' : cn('shrink grow', leading ? 'basis-32' : 'basis-0')}>
           <Text variant="label">{title}</Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         </View>

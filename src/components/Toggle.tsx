@@ -1,10 +1,12 @@
 import { Switch } from 'heroui-native/switch';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { useWriteLock } from '../contexts/useWriteLock';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { useColor } from './theme';
-import { Touchable } from './Touchable';
 
 export interface ToggleProps {
   label: string;
@@ -24,20 +26,18 @@ export function Toggle({
   isOn,
   onChange,
   isDisabled = false,
-  requiresWrite,
+  requiresWrite = false,
   className = 'px-4',
 }: ToggleProps): ReactElement {
   const trackColors: [string, string] = [useColor('muted'), useColor('accent')];
+  const { isLocked, guardPress } = useWriteLock(requiresWrite);
+  const handlePress = guardPress(() => onChange(!isOn));
   return (
-    <Touchable
-      role="switch"
-      label={label}
-      aria-checked={isOn}
-      accessibilityHint={description}
-      disabled={isDisabled}
-      requiresWrite={requiresWrite}
-      onPress={() => onChange(!isOn)}
-      className={`min-h-14 flex-row items-center gap-3 py-3 opacity-100 ${className}`}
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={isDisabled ? undefined : handlePress}
+      className={`min-h-14 flex-row items-center gap-3 py-3 ${className}`}
     >
       <View className="flex-1">
         <Text variant="label" tone={isDisabled ? 'muted' : 'foreground'}>
@@ -45,15 +45,14 @@ export function Toggle({
         </Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
       </View>
-      <View aria-hidden className="pointer-events-none">
-        <Switch
-          animation={{ backgroundColor: { value: trackColors } }}
-          isSelected={isOn}
-          isDisabled={isDisabled}
-          focusable={false}
-          tabIndex={-1}
-        />
-      </View>
-    </Touchable>
+      {isLocked && <Icon icon={Lock} tone="muted" size={16} />}
+      <Switch
+        aria-label={label}
+        isSelected={isOn}
+        isDisabled={isDisabled}
+        onSelectedChange={handlePress}
+        animation={{ backgroundColor: { value: trackColors } }}
+      />
+    </Pressable>
   );
 }
