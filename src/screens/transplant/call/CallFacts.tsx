@@ -7,7 +7,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { useNavigator } from '../../../contexts/navigator';
 import { useQuery, useToday } from '../../../contexts/useQuery';
 import { formatDayAndTime } from '../../../i18n/format';
-import { formatPraPercent } from '../pra/formatPra';
+import { formatPraPercent } from '../../../i18n/formatPra';
 import { formatBloodType } from '../../../i18n/formatTransplant';
 import { formatShortDate } from '../../../lib/formatDates';
 import { getLastSession } from '../../../services/dialysis.service';

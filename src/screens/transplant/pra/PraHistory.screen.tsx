@@ -16,7 +16,7 @@ import { ListLayout } from '../../../layouts/List.layout';
 import { PageLayout } from '../../../layouts/Page.layout';
 import { formatDate } from '../../../lib/formatDates';
 import { listPraEntries } from '../../../services/transplant/pra.service';
-import { formatPraPercent } from './formatPra';
+import { formatPraPercent } from '../../../i18n/formatPra';
 import { PraChartCard } from './PraChartCard';
 import { SampleRow } from './SampleRow';
 

@@ -1,8 +1,8 @@
-import type { LinePoint } from '../../../components/charts/chart';
-import { getPraMeaning, PRA_DECIMAL_COUNT, type PraEntry } from '../../../domain/transplant/pra';
-import { t } from '../../../i18n';
-import { toLocalDate } from '../../../lib/dates';
-import { formatNumber } from '../../../lib/formatNumbers';
+import type { LinePoint } from '../components/charts/chart';
+import { getPraMeaning, PRA_DECIMAL_COUNT, type PraEntry } from '../domain/transplant/pra';
+import { t } from '.';
+import { toLocalDate } from '../lib/dates';
+import { formatNumber } from '../lib/formatNumbers';
 
 /** "42%" or "99.95%". It shows every stored decimal, so it never rounds up to 100. */
 export function formatPraPercent(percent: number): string {
