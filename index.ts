@@ -13,6 +13,18 @@ import { SystemDateTimePicker } from './src/adapters/SystemDateTimePicker';
 import { App } from './src/App';
 import type { Ports } from './src/ports';
 import { registerNotificationHandler } from './src/services/reminders/notificationEvents.service';
+import { ExpoCalendar } from './src/adapters/ExpoCalendar';
+import { BundledTestInfo } from './src/adapters/BundledTestInfo';
+import { ExpoFileSharing } from './src/adapters/ExpoFileSharing';
+import { ExpoPdfPrinter } from './src/adapters/ExpoPdfPrinter';
+import { ExpoSecretStore } from './src/adapters/ExpoSecretStore';
+import { ExpoCipher } from './src/adapters/ExpoCipher';
+import { WebDavStorage } from './src/adapters/WebDavStorage';
+import { NativeHealthPlatform } from './src/adapters/NativeHealthPlatform';
+import { NativeWidgetHost } from './src/adapters/NativeWidgetHost';
+import { AppleWatchConnection } from './src/adapters/AppleWatchConnection';
+import { WebViewHtmlPreview } from './src/adapters/WebViewHtmlPreview';
+import { registerWidgetHandler } from './src/services/widgets/widgetTaps.service';
 
 const ports: Ports = {
   billing: new StoreBilling(),
@@ -23,10 +35,22 @@ const ports: Ports = {
   keyValueStore: new MmkvKeyValueStore(),
   linkOpener: new ExpoLinkOpener(),
   notifications: new NotifeeNotifications(),
+  calendar: new ExpoCalendar(),
+  testInfo: new BundledTestInfo(),
+  fileSharing: new ExpoFileSharing(),
+  pdfPrinter: new ExpoPdfPrinter(),
+  secretStore: new ExpoSecretStore(),
+  cipher: new ExpoCipher(),
+  remoteStorage: new WebDavStorage(),
+  healthPlatform: new NativeHealthPlatform(),
+  widgetHost: new NativeWidgetHost(),
+  watchConnection: new AppleWatchConnection(),
   DateTimePicker: SystemDateTimePicker,
+  HtmlPreview: WebViewHtmlPreview,
 };
 
 // Android starts this module with no React tree to deliver a background event.
 registerNotificationHandler(ports);
+registerWidgetHandler(ports);
 
 registerRootComponent(() => createElement(App, { ports }));

@@ -12,6 +12,11 @@ import { InMemoryKeyValueStore } from './fakes/InMemoryKeyValueStore';
 import type { PreviewOptions } from './previewOptions';
 import { loadScenario, SCENARIOS } from './scenarios';
 import { setEntitlement } from './scenarios/entitlement';
+import { BrowserHtmlPreview } from './browser/BrowserHtmlPreview';
+import { BrowserFileSharing } from './browser/BrowserFileSharing';
+import { BrowserPdfPrinter } from './browser/BrowserPdfPrinter';
+import { WebViewHtmlPreview } from '../src/adapters/WebViewHtmlPreview';
+import { BundledTestInfo } from '../src/adapters/BundledTestInfo';
 
 export const IS_BROWSER = Platform.OS === 'web';
 
@@ -21,7 +26,15 @@ export function createDevPorts({ scenario, entitlement, units }: PreviewOptions)
     IS_BROWSER && !scenario ? new LocalStorageKeyValueStore() : new InMemoryKeyValueStore();
   const ports: FakePorts = {
     ...createFakePorts(new SystemClock(), keyValueStore),
-    DateTimePicker: IS_BROWSER ? BrowserDateTimePicker : SystemDateTimePicker,
+    testInfo: new BundledTestInfo(),
+    ...(IS_BROWSER
+      ? {
+          fileSharing: new BrowserFileSharing(),
+          pdfPrinter: new BrowserPdfPrinter(),
+          DateTimePicker: BrowserDateTimePicker,
+          HtmlPreview: BrowserHtmlPreview,
+        }
+      : { DateTimePicker: SystemDateTimePicker, HtmlPreview: WebViewHtmlPreview }),
   };
 
   if (scenario) loadScenario(ports, SCENARIOS[scenario], { entitlement, units });

@@ -7,6 +7,16 @@ import { FakeIdGenerator } from './FakeIdGenerator';
 import { FakeLinkOpener } from './FakeLinkOpener';
 import { FakeNotifications } from './FakeNotifications';
 import { InMemoryKeyValueStore } from './InMemoryKeyValueStore';
+import { FakeCalendar } from './FakeCalendar';
+import { FakeTestInfo } from './FakeTestInfo';
+import { FakeFileSharing } from './FakeFileSharing';
+import { FakePdfPrinter } from './FakePdfPrinter';
+import { FakeSecretStore } from './FakeSecretStore';
+import { FakeCipher } from './FakeCipher';
+import { FakeRemoteStorage } from './FakeRemoteStorage';
+import { FakeHealthPlatform } from './FakeHealthPlatform';
+import { FakeWidgetHost } from './FakeWidgetHost';
+import { FakeWatchConnection } from './FakeWatchConnection';
 
 export interface FakePorts<ClockType extends Clock = Clock> extends Ports {
   billing: FakeBilling;
@@ -16,6 +26,15 @@ export interface FakePorts<ClockType extends Clock = Clock> extends Ports {
   keyValueStore: InMemoryKeyValueStore;
   linkOpener: FakeLinkOpener;
   notifications: FakeNotifications;
+  watchConnection: FakeWatchConnection;
+  widgetHost: FakeWidgetHost;
+  healthPlatform: FakeHealthPlatform;
+  remoteStorage: FakeRemoteStorage;
+  cipher: FakeCipher;
+  secretStore: FakeSecretStore;
+  pdfPrinter: FakePdfPrinter;
+  fileSharing: FakeFileSharing;
+  calendar: FakeCalendar;
 }
 
 /** Imports no React Native module, so that plain Node can use it. A renderer replaces the view ports. */
@@ -32,6 +51,17 @@ export function createFakePorts<ClockType extends Clock>(
     keyValueStore,
     linkOpener: new FakeLinkOpener(),
     notifications: new FakeNotifications(clock),
+    calendar: new FakeCalendar(),
+    testInfo: new FakeTestInfo(),
+    fileSharing: new FakeFileSharing(),
+    pdfPrinter: new FakePdfPrinter(),
+    secretStore: new FakeSecretStore(),
+    cipher: new FakeCipher(),
+    remoteStorage: new FakeRemoteStorage(),
+    healthPlatform: new FakeHealthPlatform(),
+    widgetHost: new FakeWidgetHost(),
+    watchConnection: new FakeWatchConnection(),
     DateTimePicker: () => null,
+    HtmlPreview: () => null,
   };
 }

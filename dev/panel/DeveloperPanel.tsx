@@ -12,6 +12,11 @@ import { BillingControls } from './BillingControls';
 import { PanelButton, PanelChoice, PanelSection, type PanelProps } from './controls';
 import { LinkControls } from './LinkControls';
 import { NotificationControls } from './NotificationControls';
+import { CalendarControls } from './CalendarControls';
+import { FileControls } from './FileControls';
+import { SyncControls } from './SyncControls';
+import { HealthControls } from './HealthControls';
+import { WatchControls } from './WatchControls';
 
 interface DeveloperPanelProps extends PanelProps {
   onLoadScenario(scenario: ScenarioName | undefined): void;
@@ -62,6 +67,11 @@ export function DeveloperPanel({ ports, onLoadScenario }: DeveloperPanelProps): 
         <BillingControls ports={ports} />
         <NotificationControls ports={ports} />
         <LinkControls ports={ports} />
+        <CalendarControls ports={ports} />
+        <FileControls ports={ports} />
+        <SyncControls ports={ports} />
+        <HealthControls ports={ports} />
+        <WatchControls ports={ports} />
       </ScrollView>
     </View>
   );

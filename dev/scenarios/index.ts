@@ -14,6 +14,10 @@ import { seedPra } from './pra';
 import { seedReminders } from './reminders';
 import type { Scenario } from './scenario';
 import { seedTransplant } from './transplant';
+import { seedMedications } from './medications';
+import { seedAppointments } from './appointments';
+import { seedVitals } from './vitals';
+import { seedLabs } from './labs';
 
 export interface ScenarioShape {
   modality: DialysisKind;
@@ -37,7 +41,19 @@ export interface ScenarioOptions {
   units?: Profile['units'];
 }
 
-const SEEDS = [seedCareTeam, seedFluid, seedDialysis, seedReminders, seedTransplant, seedChecklist, seedPra];
+const SEEDS = [
+  seedCareTeam,
+  seedFluid,
+  seedDialysis,
+  seedReminders,
+  seedTransplant,
+  seedChecklist,
+  seedPra,
+  seedMedications,
+  seedAppointments,
+  seedVitals,
+  seedLabs,
+];
 
 /** A linear congruential generator, so that a scenario is the same on every load. */
 function createNumberPicker(): Scenario['pickNumber'] {

@@ -1,3 +1,5 @@
+import { appointments } from './appointments';
+import { backup } from './backup';
 import { careTeam } from './careTeam';
 import { charts } from './charts';
 import { checklist } from './checklist';
@@ -5,6 +7,7 @@ import { common } from './common';
 import { dialysis } from './dialysis';
 import { fluid } from './fluid';
 import { forms } from './forms';
+import { health } from './health';
 import { home } from './home';
 import { labs } from './labs';
 import { medications } from './medications';
@@ -12,13 +15,19 @@ import { more } from './more';
 import { paywall } from './paywall';
 import { pra } from './pra';
 import { reminders } from './reminders';
+import { reports } from './reports';
 import { safety } from './safety';
 import { settings } from './settings';
 import { setup } from './setup';
+import { sync } from './sync';
 import { transplant } from './transplant';
 import { vitals } from './vitals';
+import { watch } from './watch';
+import { widgets } from './widgets';
 
 export const en = {
+  appointments,
+  backup,
   careTeam,
   charts,
   checklist,
@@ -26,6 +35,7 @@ export const en = {
   dialysis,
   fluid,
   forms,
+  health,
   home,
   labs,
   medications,
@@ -33,9 +43,13 @@ export const en = {
   paywall,
   pra,
   reminders,
+  reports,
   safety,
   settings,
   setup,
+  sync,
   transplant,
   vitals,
+  watch,
+  widgets,
 };

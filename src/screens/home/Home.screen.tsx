@@ -17,6 +17,10 @@ import { DueReminders } from './components/DueReminders';
 import { FluidCard } from './components/FluidCard';
 import { LastSessionRow } from './components/LastSessionRow';
 import { TransplantCard } from './components/TransplantCard';
+import { NextDoseRow } from './components/NextDoseRow';
+import { NextAppointmentRow } from './components/NextAppointmentRow';
+import { VitalsAction } from './components/VitalsAction';
+import { LatestVitals } from './components/LatestVitals';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -47,13 +51,17 @@ export function HomeScreen(): ReactElement {
           <FluidCard />
           <View className="flex-row flex-wrap gap-3">
             <DialysisAction />
+            <VitalsAction />
           </View>
         </View>
         <View className={columnClasses}>
           <DueReminders />
           <RowGroup>
+            <NextDoseRow />
+            <NextAppointmentRow />
             <LastSessionRow />
           </RowGroup>
+          <LatestVitals />
           <TransplantCard />
         </View>
       </View>

@@ -1,25 +1,33 @@
 import type { StoredRecord } from '../../domain/record';
 import type { Collection } from './defineCollection';
+import { appointmentsCollections } from './appointments';
 import { billingCollections } from './billing';
 import { careTeamCollections } from './careTeam';
 import { checklistCollections } from './checklist';
 import { dialysisCollections } from './dialysis';
 import { fluidCollections } from './fluid';
+import { labsCollections } from './labs';
+import { medicationsCollections } from './medications';
 import { praCollections } from './pra';
 import { profileCollections } from './profile';
 import { remindersCollections } from './reminders';
 import { transplantCollections } from './transplant';
+import { vitalsCollections } from './vitals';
 
 const COLLECTIONS = {
+  ...appointmentsCollections,
   ...billingCollections,
   ...careTeamCollections,
   ...checklistCollections,
   ...dialysisCollections,
   ...fluidCollections,
+  ...labsCollections,
+  ...medicationsCollections,
   ...praCollections,
   ...profileCollections,
   ...remindersCollections,
   ...transplantCollections,
+  ...vitalsCollections,
 };
 
 export type CollectionName = keyof typeof COLLECTIONS;

@@ -1,0 +1,3 @@
+import { FakeFileSharing } from '../fakes/FakeFileSharing';
+
+export class BrowserFileSharing extends FakeFileSharing {}

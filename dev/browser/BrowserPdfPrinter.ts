@@ -1,0 +1,3 @@
+import { FakePdfPrinter } from '../fakes/FakePdfPrinter';
+
+export class BrowserPdfPrinter extends FakePdfPrinter {}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import type { PanelProps } from './controls';
+
+export function HealthControls(_props: PanelProps): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WebViewHtmlPreview(): null {
+  return null;
+}

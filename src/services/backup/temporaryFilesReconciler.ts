@@ -1,0 +1,7 @@
+import type { Reconciler } from '../reconcile/reconciler';
+
+export const temporaryFilesReconciler: Reconciler = {
+  name: 'temporaryFiles',
+  topics: [],
+  reconcile: async () => {},
+};

@@ -1,0 +1,3 @@
+import type { ReminderSource } from '../reminders/reminderSource';
+
+export const medicationReminderSource: ReminderSource = { topics: [], listReminders: () => [] };

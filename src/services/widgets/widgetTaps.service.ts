@@ -1,0 +1,3 @@
+import type { Ports } from '../../ports';
+
+export function registerWidgetHandler(_ports: Ports): void {}
