@@ -17,6 +17,17 @@ const ACCESSED_API_REASONS = {
   SystemBootTime: ['35F9.1'],
 };
 
+/** Renday writes five types to Health Connect and reads two. Its config plugin declares no permission. */
+const HEALTH_CONNECT_PERMISSIONS = [
+  'WRITE_BLOOD_PRESSURE',
+  'WRITE_HEART_RATE',
+  'WRITE_WEIGHT',
+  'WRITE_BODY_TEMPERATURE',
+  'WRITE_HYDRATION',
+  'READ_BLOOD_PRESSURE',
+  'READ_WEIGHT',
+].map((name) => `health.${name}`);
+
 const config: ExpoConfig = {
   name: 'Renday',
   slug: 'renday',
@@ -49,9 +60,12 @@ const config: ExpoConfig = {
       monochromeImage: `${ICON_DIRECTORY}/monochrome-icon.png`,
       backgroundColor: ACCENT_COLOR,
     },
-    permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM', 'RECEIVE_BOOT_COMPLETED'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    permissions: [
+      'POST_NOTIFICATIONS',
+      'SCHEDULE_EXACT_ALARM',
+      'RECEIVE_BOOT_COMPLETED',
+      ...HEALTH_CONNECT_PERMISSIONS,
+    ].map((name) => `android.permission.${name}`),
     // The project template and Notifee request these, and Renday uses none of them.
     blockedPermissions: [
       'SYSTEM_ALERT_WINDOW',
@@ -90,6 +104,17 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Renday adds weight and blood pressure from your scale or cuff to your log, if you turn that on.',
+        NSHealthUpdateUsageDescription:
+          'Renday saves the blood pressure, pulse, weight, temperature and water that you choose to Apple Health.',
+        background: false,
+      },
+    ],
+    'react-native-health-connect',
     './plugins/withAndroidResources',
   ],
 };
