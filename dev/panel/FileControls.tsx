@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 
-import type { PanelProps } from './controls';
+import { PanelChoice, type PanelProps } from './controls';
 
-export function FileControls(_props: PanelProps): ReactElement | null {
-  return null;
+export function FileControls({ ports: { fileSharing } }: PanelProps): ReactElement {
+  return (
+    <PanelChoice
+      title="Files and sharing"
+      values={['succeed', 'cancel', 'fail']}
+      initialValue={fileSharing.behavior}
+      onChange={(behavior) => {
+        fileSharing.behavior = behavior;
+      }}
+    />
+  );
 }
