@@ -2,7 +2,7 @@ import { MINUTE_MS, toCalendarDate, type CalendarDate } from '../lib/dates';
 import { defineSessionValue } from '../storage/SessionState';
 import type { Runtime } from './runtime';
 
-const MINUTE_TOPIC = 'clock/minute';
+export const MINUTE_TOPIC = 'clock/minute';
 const announcedDate = defineSessionValue<CalendarDate | undefined>('announcedDate', undefined);
 
 /** A query that calls this runs again every minute. */

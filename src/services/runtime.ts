@@ -45,3 +45,12 @@ export function getRuntime(ports: Ports): Runtime {
 export function isNewerSchemaError(error: unknown): boolean {
   return error instanceof NewerSchemaError;
 }
+
+/** For a background handler. Returns `undefined` when the store cannot open, which the app's error screen reports. */
+export function findRuntime(ports: Ports): Runtime | undefined {
+  try {
+    return getRuntime(ports);
+  } catch {
+    return undefined;
+  }
+}
