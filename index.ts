@@ -12,7 +12,7 @@ import { SystemClock } from './src/adapters/SystemClock';
 import { SystemDateTimePicker } from './src/adapters/SystemDateTimePicker';
 import { App } from './src/App';
 import type { Ports } from './src/ports';
-import { registerNotificationHandler } from './src/services/reminders/notificationEvents.service';
+import { registerHandlers } from './src/services/registerHandlers';
 import { ExpoCalendar } from './src/adapters/ExpoCalendar';
 import { BundledTestInfo } from './src/adapters/BundledTestInfo';
 import { ExpoFileSharing } from './src/adapters/ExpoFileSharing';
@@ -24,7 +24,6 @@ import { NativeHealthPlatform } from './src/adapters/NativeHealthPlatform';
 import { NativeWidgetHost } from './src/adapters/NativeWidgetHost';
 import { AppleWatchConnection } from './src/adapters/AppleWatchConnection';
 import { WebViewHtmlPreview } from './src/adapters/WebViewHtmlPreview';
-import { registerWidgetHandler } from './src/services/widgets/widgetTaps.service';
 
 const ports: Ports = {
   billing: new StoreBilling(),
@@ -49,8 +48,6 @@ const ports: Ports = {
   HtmlPreview: WebViewHtmlPreview,
 };
 
-// Android starts this module with no React tree to deliver a background event.
-registerNotificationHandler(ports);
-registerWidgetHandler(ports);
+registerHandlers(ports);
 
 registerRootComponent(() => createElement(App, { ports }));

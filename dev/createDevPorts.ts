@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { SystemClock } from '../src/adapters/SystemClock';
 import { SystemDateTimePicker } from '../src/adapters/SystemDateTimePicker';
 import { storeSubscriptionValue } from '../src/services/entitlement.service';
-import { registerNotificationHandler } from '../src/services/reminders/notificationEvents.service';
+import { registerHandlers } from '../src/services/registerHandlers';
 import { getRuntime } from '../src/services/runtime';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { LocalStorageKeyValueStore } from './browser/LocalStorageKeyValueStore';
@@ -42,6 +42,6 @@ export function createDevPorts({ scenario, entitlement, units }: PreviewOptions)
   // The fake store forgets a purchase on reload, so it starts from the cached subscription.
   else ports.billing.isSubscribed = getRuntime(ports).deviceState.get(storeSubscriptionValue).isSubscribed;
 
-  registerNotificationHandler(ports);
+  registerHandlers(ports);
   return ports;
 }

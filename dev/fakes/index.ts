@@ -53,7 +53,7 @@ export function createFakePorts<ClockType extends Clock>(
     notifications: new FakeNotifications(clock),
     calendar: new FakeCalendar(),
     testInfo: new FakeTestInfo(),
-    fileSharing: new FakeFileSharing(),
+    fileSharing: new FakeFileSharing(clock),
     pdfPrinter: new FakePdfPrinter(),
     secretStore: new FakeSecretStore(),
     cipher: new FakeCipher(),

@@ -1,7 +1,21 @@
 import type { ReactElement } from 'react';
 
-import type { PanelProps } from './controls';
+import { PanelButton, PanelSection, type PanelProps } from './controls';
 
-export function WatchControls(_props: PanelProps): ReactElement | null {
-  return null;
+export function WatchControls({ ports }: PanelProps): ReactElement {
+  function sendWatchDrink(): void {
+    const entryId = ports.idGenerator.createId();
+    const at = ports.clock.getNow().toISOString();
+    ports.watchConnection.receiveMessage(entryId, { entryId, at, ml: 100, isUndo: false });
+  }
+
+  return (
+    <PanelSection title="Watch and widget">
+      <PanelButton label="Watch +100" onPress={sendWatchDrink} />
+      <PanelButton
+        label="Widget +100"
+        onPress={() => void ports.widgetHost.sendEvent({ type: 'addFluid', ml: 100 })}
+      />
+    </PanelSection>
+  );
 }

@@ -5,7 +5,7 @@ import { App } from '../../src/App';
 import type { DateTimePickerProps } from '../../src/ports/DateTimePicker';
 import { announceTime } from '../../src/services/clock.service';
 import { requestLink } from '../../src/services/link.service';
-import { registerNotificationHandler } from '../../src/services/reminders/notificationEvents.service';
+import { registerHandlers } from '../../src/services/registerHandlers';
 import { createTestRuntime, type TestRuntime, type TestRuntimeOptions } from './createTestRuntime';
 
 type Name = string | RegExp;
@@ -34,7 +34,7 @@ interface RenderAppOptions extends TestRuntimeOptions {
 export async function renderApp({ link, runtime: existingRuntime, ...options }: RenderAppOptions = {}) {
   const runtime = existingRuntime ?? createTestRuntime(options);
   runtime.ports.DateTimePicker = TextDateTimePicker;
-  registerNotificationHandler(runtime.ports);
+  registerHandlers(runtime.ports);
   if (link) requestLink(runtime, link);
   render(<App ports={runtime.ports} />);
   await advanceTimers();
