@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APP_ID = 'app.renday.tracker';
+/** Adds the watch app and its complication, which cannot be signed without a team. */
+const APPLE_TEAM_ID = process.env.APPLE_TEAM_ID;
 const ACCENT_COLOR = '#0560C4';
 const ICON_DIRECTORY = './src/assets/icon';
 const FONT_FILES = ['Regular', 'Medium', 'SemiBold', 'Bold'].map(
@@ -28,6 +30,45 @@ const HEALTH_CONNECT_PERMISSIONS = [
   'READ_WEIGHT',
 ].map((name) => `health.${name}`);
 
+/** The names match `WIDGET_NAMES` in `src/domain/widgets/widget.ts`. */
+const WIDGETS = [
+  { name: 'FluidToday', title: 'Fluid today', description: 'Today’s total against your limit', cellCount: 4 },
+  { name: 'NextDose', title: 'Next dose', description: 'When your next medication is due', cellCount: 2 },
+  {
+    name: 'NextAppointment',
+    title: 'Next appointment',
+    description: 'When you are next expected',
+    cellCount: 2,
+  },
+];
+
+const IOS_WIDGETS = {
+  bundleIdentifier: `${APP_ID}.widgets`,
+  groupIdentifier: `group.${APP_ID}`,
+  widgets: WIDGETS.map(({ name, title, description }) => ({
+    name,
+    displayName: title,
+    description,
+    ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+  })),
+};
+
+const ANDROID_WIDGETS = {
+  fonts: FONT_FILES,
+  widgets: WIDGETS.map(({ name, title, description, cellCount }) => ({
+    name,
+    label: title,
+    description,
+    minWidth: `${cellCount * 70 - 30}dp`,
+    minHeight: '150dp',
+    targetCellWidth: cellCount,
+    targetCellHeight: 2,
+    resizeMode: 'horizontal|vertical',
+    // The shortest period that Android allows.
+    updatePeriodMillis: 30 * 60_000,
+  })),
+};
+
 const config: ExpoConfig = {
   name: 'Renday',
   slug: 'renday',
@@ -39,9 +80,13 @@ const config: ExpoConfig = {
   icon: `${ICON_DIRECTORY}/icon.png`,
   ios: {
     bundleIdentifier: APP_ID,
+    appleTeamId: APPLE_TEAM_ID,
     supportsTablet: true,
-    // Dates and numbers follow the phone's locale although the text is English.
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      // Dates and numbers follow the phone's locale although the text is English.
+      CFBundleAllowMixedLocalizations: true,
+      NSLocalNetworkUsageDescription: 'Renday connects to your own storage at home, if you turn on sync.',
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
@@ -75,6 +120,7 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [
+    './plugins/withoutPushCapabilities',
     [
       'expo-build-properties',
       {
@@ -115,6 +161,9 @@ const config: ExpoConfig = {
       },
     ],
     'react-native-health-connect',
+    ['expo-widgets', IOS_WIDGETS],
+    ['react-native-android-widget', ANDROID_WIDGETS],
+    ...(APPLE_TEAM_ID ? ['@bacons/apple-targets'] : []),
     './plugins/withAndroidResources',
   ],
 };

@@ -1,4 +1,5 @@
 import { roundToDecimals } from '../../lib/formatNumbers';
+import { isFarFromLastWeight } from '../weightChange';
 import type { SessionDraft } from './session';
 import { calculateUfMl, calculateWeightLossKg } from './ultrafiltration';
 
@@ -24,7 +25,6 @@ export type NumericFieldName =
 
 export type UnusualValues = Partial<Record<NumericFieldName, UnusualReason>>;
 
-const MAX_WEIGHT_CHANGE_FRACTION = 0.1;
 const MAX_WEIGHT_LOSS_KG = 5;
 const MAX_LITERS_TYPO_ML = 10;
 
@@ -35,9 +35,7 @@ function checkRange(value: number | undefined, min: number, max: number): Unusua
 }
 
 function checkWeightChange(weightKg?: number, lastWeightKg?: number): UnusualReason | undefined {
-  if (weightKg === undefined || lastWeightKg === undefined) return undefined;
-  const changeFraction = roundToDecimals(Math.abs(weightKg - lastWeightKg) / lastWeightKg, 6);
-  return changeFraction > MAX_WEIGHT_CHANGE_FRACTION ? 'farFromLastWeight' : undefined;
+  return isFarFromLastWeight(weightKg, lastWeightKg) ? 'farFromLastWeight' : undefined;
 }
 
 function checkWeightLoss(draft: SessionDraft): UnusualReason | undefined {

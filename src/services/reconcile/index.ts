@@ -1,3 +1,4 @@
+import { appointmentChangeReconciler } from '../appointments/appointmentChange';
 import { billingReconciler } from '../billing/billingReconciler';
 import { reminderReconciler } from '../reminders/reminderReconciler';
 import type { Runtime } from '../runtime';
@@ -15,6 +16,7 @@ export const RECONCILERS: readonly Reconciler[] = [
   billingReconciler,
   reminderReconciler,
   tombstoneReconciler,
+  appointmentChangeReconciler,
   calendarReconciler,
   syncReconciler,
   healthReconciler,
