@@ -5,7 +5,7 @@ import {
   type DateRange,
   type Instant,
 } from '../lib/dates';
-import { formatDate, formatShortDate, formatTime } from '../lib/formatDates';
+import { formatDate, formatShortDate, formatTime, formatWeekday } from '../lib/formatDates';
 import { formatNumber } from '../lib/formatNumbers';
 import type { Measure } from '../lib/measures';
 import { t } from '.';
@@ -52,4 +52,13 @@ export function formatDuration(totalMinutes: number): string {
   return minutes === 0
     ? t('common.duration.hours', { hours })
     : t('common.duration.hoursMinutes', { hours, minutes });
+}
+
+const DAYS_PER_WEEK = 7;
+
+/** "Every day" or "Mon, Wed, Fri" */
+export function formatWeekdays(weekdays: readonly number[]): string {
+  return weekdays.length === DAYS_PER_WEEK
+    ? t('common.everyDay')
+    : weekdays.map((weekday) => formatWeekday(weekday, 'shortWeekday')).join(', ');
 }

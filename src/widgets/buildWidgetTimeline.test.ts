@@ -105,7 +105,7 @@ describe('appointment card', () => {
 
   it('drops an appointment when it ends', () => {
     expect(getCardsAt(APPOINTMENT.endAt, { appointments: [APPOINTMENT] }).NextAppointment.headline).toBe(
-      'None booked',
+      'None yet',
     );
   });
 });
@@ -113,7 +113,7 @@ describe('appointment card', () => {
 describe('timeline', () => {
   it('shows the empty states when nothing is scheduled', () => {
     const [{ cards }] = buildTimeline();
-    expect([cards.NextDose.headline, cards.NextAppointment.headline]).toEqual(['None due', 'None booked']);
+    expect([cards.NextDose.headline, cards.NextAppointment.headline]).toEqual(['None due', 'None yet']);
   });
 
   it('names no medicine or appointment while details are hidden', () => {

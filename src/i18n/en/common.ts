@@ -14,6 +14,7 @@ export const common = {
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
+  everyDay: 'Every day',
   dayAndTime: '{{day}}, {{time}}',
   dateRange: '{{start}} to {{end}}',
   duration: {

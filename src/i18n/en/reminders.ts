@@ -46,7 +46,6 @@ export const reminders = {
     days: 'Days',
     dailyCount_one: '{{count}} reminder a day',
     dailyCount_other: '{{count}} reminders a day',
-    everyDay: 'Every day',
     localTime: 'Times follow your phone’s clock. In a new time zone, open Renday once to move them.',
     formTitle: 'Days and times',
     deleted: 'Reminders deleted',

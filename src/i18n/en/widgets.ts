@@ -10,7 +10,7 @@ export const widgets = {
   },
   appointment: {
     title: 'Next appointment',
-    none: 'None booked',
+    none: 'None yet',
     noneDetail: 'Tap to add one',
     private: 'Appointment',
   },

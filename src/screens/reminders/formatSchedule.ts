@@ -1,15 +1,7 @@
 import type { DialysisSchedule } from '../../domain/reminders/dialysisSchedule';
 import { t } from '../../i18n';
-import { formatClockTime, formatWeekday } from '../../lib/formatDates';
-
-const DAYS_PER_WEEK = 7;
-
-/** "Every day" or "Mon, Wed, Fri" */
-export function formatWeekdays(weekdays: readonly number[]): string {
-  return weekdays.length === DAYS_PER_WEEK
-    ? t('reminders.dialysis.everyDay')
-    : weekdays.map((weekday) => formatWeekday(weekday, 'shortWeekday')).join(', ');
-}
+import { formatWeekdays } from '../../i18n/format';
+import { formatClockTime } from '../../lib/formatDates';
 
 /** "Mon, Wed, Fri at 7:00 AM", "Every day, 4 times", "Off" or "Not set" */
 export function formatScheduleSummary(schedule: DialysisSchedule | undefined): string {
