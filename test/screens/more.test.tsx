@@ -2,11 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp, typeText } from '../support/renderApp';
 
-it.each(['Transplant', 'Care team', 'Fluid log', 'Reminders', 'Settings'])('opens %s', async (title) => {
-  await renderApp({ link: '/more' });
-  await pressControl(new RegExp(`^${title}, `));
-  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
-});
+it.each(['Transplant', 'Appointments', 'Care team', 'Reports', 'Fluid log', 'Reminders', 'Settings'])(
+  'opens %s',
+  async (title) => {
+    await renderApp({ link: '/more' });
+    await pressControl(new RegExp(`^${title}, `));
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  },
+);
 
 it('shows a drink that was logged on Home', async () => {
   await renderApp({ link: '/more' });

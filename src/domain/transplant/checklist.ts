@@ -3,7 +3,14 @@ import { z } from 'zod';
 import { compareStrings } from '../../lib/collections';
 import { addCalendarDays, addCalendarMonths, type CalendarDate } from '../../lib/dates';
 import type { Bounds } from '../../lib/measures';
-import { calendarDateSchema, createIntegerSchema, nameSchema, noteSchema, recordSchema } from '../record';
+import {
+  calendarDateSchema,
+  createIntegerSchema,
+  idSchema,
+  nameSchema,
+  noteSchema,
+  recordSchema,
+} from '../record';
 
 /** In display order. */
 export const CHECKLIST_GROUPS = [
@@ -33,6 +40,8 @@ export const checklistItemSchema = recordSchema.extend({
   earlierDates: z.array(calendarDateSchema).default([]),
   /** On a done item, the date booked for its renewal. */
   bookedOn: calendarDateSchema.optional(),
+  /** The booked appointment. While it is set, that appointment's date replaces the stored `bookedOn`. */
+  appointmentId: idSchema.optional(),
   isNotNeeded: z.boolean().default(false),
   /** Refers to the completion on `doneAt`. */
   centerHasResult: z.boolean().default(false),

@@ -23,7 +23,13 @@ function setCompletionDates(item: ChecklistItem, dates: readonly CalendarDate[])
 export function addCompletion(item: ChecklistItem, date: CalendarDate): ChecklistItem {
   const completed = setCompletionDates(item, [date, ...listCompletionDates(item)]);
   if (completed.doneAt === item.doneAt) return completed;
-  return { ...completed, bookedOn: undefined, isNotNeeded: false, centerHasResult: false };
+  return {
+    ...completed,
+    bookedOn: undefined,
+    appointmentId: undefined,
+    isNotNeeded: false,
+    centerHasResult: false,
+  };
 }
 
 export function correctCompletion(

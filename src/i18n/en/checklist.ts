@@ -203,6 +203,8 @@ export const checklist = {
     booking: 'Booked for',
     renewalBooking: 'Next one booked',
     noBooking: 'Add a date',
+    bookAppointment: 'Book as an appointment',
+    bookAppointmentHint: 'With a time, a place and a reminder',
     validity: 'Good for',
     months_one: '{{count}} month',
     months_other: '{{count}} months',

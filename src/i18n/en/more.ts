@@ -6,7 +6,10 @@ export const more = {
     withChecklist: '{{status}}, checklist {{percent}}%',
   },
   noContacts: 'Add the people you call',
+  reports: 'Share, print or export your records',
   fluid: { total: '{{total}} today', totalOfLimit: '{{total}} of {{limit}} today' },
-  reminders: { next: 'Next: {{time}}', empty: 'Nothing coming up' },
+  next: 'Next: {{time}}',
+  nothingNext: 'Nothing coming up',
+  noAppointments: 'Visits, lab draws and treatments',
   settings: 'Units, fluid limit and disclaimer',
 };

@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,13 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useNavigator } from '../../contexts/navigator';
 import { PageLayout } from '../../layouts/Page.layout';
-import { CareTeamRow, FluidLogRow, RemindersRow, TransplantRow } from './components/areaRows';
+import {
+  AppointmentsRow,
+  CareTeamRow,
+  FluidLogRow,
+  RemindersRow,
+  TransplantRow,
+} from './components/areaRows';
 import { ProfileCard } from './components/ProfileCard';
 
 export function MoreScreen(): ReactElement {
@@ -21,7 +28,15 @@ export function MoreScreen(): ReactElement {
       <SectionHeader title={t('more.sections.care')} />
       <RowGroup>
         <TransplantRow />
+        <AppointmentsRow />
         <CareTeamRow />
+        <Row
+          icon={FileText}
+          tone="labs"
+          title={t('reports.title')}
+          subtitle={t('more.reports')}
+          onPress={() => navigator.open('Reports')}
+        />
       </RowGroup>
 
       <SectionHeader title={t('more.sections.daily')} />

@@ -16,6 +16,7 @@ import { getToday } from '../clock.service';
 import { saveRecord } from '../records.service';
 import type { ReminderSource } from '../reminders/reminderSource';
 import type { Runtime } from '../runtime';
+import { resolveBooking } from './checklistBooking.service';
 import { addDefaultItems, getNextOrder } from './checklistItems';
 import { listExpiryReminders } from './checklistReminders';
 
@@ -41,7 +42,7 @@ function listGroupItems(runtime: Runtime, group: ChecklistGroup): ChecklistItem[
 /** Returns every item with today's status, in display order. */
 export function listChecklistEntries(runtime: Runtime): ChecklistEntry[] {
   const today = getToday(runtime);
-  return listItems(runtime).map((item) => evaluateItem(item, today));
+  return listItems(runtime).map((item) => evaluateItem(resolveBooking(runtime, item), today));
 }
 
 export function getChecklistSummary(runtime: Runtime): ChecklistSummary {

@@ -1,1 +1,6 @@
-export const appointmentsCollections = {};
+import { appointmentSchema } from '../../domain/appointments/appointment';
+import { defineCollection } from './defineCollection';
+
+export const appointmentsCollections = {
+  appointment: defineCollection(appointmentSchema, { getTime: (appointment) => appointment.startAt }),
+};

@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Droplet from 'lucide-react-native/icons/droplet';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Users from 'lucide-react-native/icons/users';
@@ -10,6 +11,7 @@ import { useNavigator } from '../../../contexts/navigator';
 import { useMeasures, useQuery, useToday } from '../../../contexts/useQuery';
 import { formatDayAndTime, formatMeasure, formatMeasureValue } from '../../../i18n/format';
 import { formatListingStatus } from '../../../i18n/formatTransplant';
+import { getNextAppointment } from '../../../services/appointments/appointments.service';
 import { listCareContacts } from '../../../services/careTeam.service';
 import { getFluidToday } from '../../../services/fluid.service';
 import { getReminderPlan } from '../../../services/reminders/reminderPlan.service';
@@ -37,6 +39,23 @@ export function TransplantRow(): ReactElement {
       title={t('transplant.title')}
       subtitle={formatSubtitle()}
       onPress={() => navigator.open('Transplant')}
+    />
+  );
+}
+
+export function AppointmentsRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const today = useToday();
+  const startAt = useQuery(getNextAppointment)?.startAt;
+  return (
+    <Row
+      icon={Calendar}
+      title={t('appointments.title')}
+      subtitle={
+        startAt ? t('more.next', { time: formatDayAndTime(startAt, today) }) : t('more.noAppointments')
+      }
+      onPress={() => navigator.open('Appointments')}
     />
   );
 }
@@ -92,8 +111,8 @@ export function RemindersRow(): ReactElement {
       title={t('reminders.title')}
       subtitle={
         nextReminder
-          ? t('more.reminders.next', { time: formatDayAndTime(nextReminder.at, today) })
-          : t('more.reminders.empty')
+          ? t('more.next', { time: formatDayAndTime(nextReminder.at, today) })
+          : t('more.nothingNext')
       }
       onPress={() => navigator.open('Reminders')}
     />

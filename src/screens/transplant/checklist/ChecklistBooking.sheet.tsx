@@ -13,11 +13,13 @@ import { useChecklistActions } from './useChecklistActions';
 function BookingForm({ item }: { item: ChecklistItem }): ReactElement {
   const { t } = useTranslation();
   const { updateItem } = useChecklistActions();
+  // An item whose appointment was deleted has no booking, whatever date is stored.
+  const bookedOn = item.appointmentId === undefined ? item.bookedOn : undefined;
   const label = t('checklist.booking.date');
   const form = useSchemaForm(
     z.object({ bookedOn: z.string().min(1, t('forms.errors.required', { label })) }),
     {
-      bookedOn: item.bookedOn ?? '',
+      bookedOn: bookedOn ?? '',
     },
   );
 
@@ -31,9 +33,13 @@ function BookingForm({ item }: { item: ChecklistItem }): ReactElement {
       subtitle={item.title}
       form={form}
       onSave={(booking) =>
-        updateItem(item, { ...item, ...booking }, t('checklist.saved', { title: item.title }))
+        updateItem(
+          item,
+          { ...item, ...booking, appointmentId: undefined },
+          t('checklist.saved', { title: item.title }),
+        )
       }
-      onDelete={item.bookedOn ? removeBooking : undefined}
+      onDelete={bookedOn ? removeBooking : undefined}
     >
       <DateField control={form.control} name="bookedOn" label={label} />
     </FormSheetLayout>

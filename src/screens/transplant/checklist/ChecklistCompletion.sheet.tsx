@@ -6,13 +6,14 @@ import { DateField } from '../../../components/forms/DateTimeFields';
 import { createPastInput } from '../../../components/forms/inputSchemas';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useReminderPermission } from '../../../components/reminders/useReminderPermission';
-import { useToday } from '../../../contexts/useQuery';
+import { useQuery, useToday } from '../../../contexts/useQuery';
 import type { ChecklistItem } from '../../../domain/transplant/checklist';
 import { correctCompletion } from '../../../domain/transplant/checklistCompletions';
 import { FormSheetLayout } from '../../../layouts/FormSheet.layout';
 import { MissingRecordSheet } from '../../../layouts/MissingRecord';
 import { useOpenedRecord } from '../../../layouts/useOpenedRecord';
 import type { CalendarDate } from '../../../lib/dates';
+import { getChecklistItem } from '../../../services/transplant/checklistBooking.service';
 import { useChecklistActions } from './useChecklistActions';
 
 function CompletionForm({ item, date }: { item: ChecklistItem; date?: CalendarDate }): ReactElement {
@@ -21,7 +22,8 @@ function CompletionForm({ item, date }: { item: ChecklistItem; date?: CalendarDa
   const { markDone, updateItem, deleteCompletion } = useChecklistActions();
   const requestReminderPermission = useReminderPermission();
   const label = t('checklist.completion.date');
-  const pastBooking = item.bookedOn !== undefined && item.bookedOn < today ? item.bookedOn : undefined;
+  const bookedOn = useQuery(getChecklistItem, item.id)?.bookedOn;
+  const pastBooking = bookedOn !== undefined && bookedOn < today ? bookedOn : undefined;
   const form = useSchemaForm(z.object({ doneAt: createPastInput(label, () => today) }), {
     doneAt: date ?? pastBooking ?? today,
   });

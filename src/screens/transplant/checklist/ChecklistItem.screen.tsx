@@ -8,11 +8,12 @@ import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { useNavigator } from '../../../contexts/navigator';
-import { useRecord, useToday } from '../../../contexts/useQuery';
+import { useQuery, useToday } from '../../../contexts/useQuery';
 import { evaluateItem, type ChecklistItem } from '../../../domain/transplant/checklist';
 import { MissingRecordPage } from '../../../layouts/MissingRecord';
 import { PageLayout } from '../../../layouts/Page.layout';
 import { DetailPaneContext } from '../../../layouts/pane';
+import { getChecklistItem } from '../../../services/transplant/checklistBooking.service';
 import { ItemHistory } from './ItemHistory';
 import { ItemSettings } from './ItemSettings';
 import { ItemStatusCard } from './ItemStatusCard';
@@ -68,6 +69,6 @@ function ItemPage({ item }: { item: ChecklistItem }): ReactElement {
 
 export function ChecklistItemScreen({ itemId }: { itemId: string }): ReactElement {
   const { t } = useTranslation();
-  const item = useRecord('checklistItem', itemId);
+  const item = useQuery(getChecklistItem, itemId);
   return item ? <ItemPage item={item} /> : <MissingRecordPage title={t('checklist.title')} />;
 }

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from '../../contexts/runtime';
+import { showToast } from '../../contexts/toast';
+import { useQuery } from '../../contexts/useQuery';
+import type { CalendarAccess } from '../../ports/Calendar';
+import { getCalendarAccess, requestCalendarAccess } from '../../services/appointments/calendarAccess.service';
+
+interface CalendarAccessControl {
+  access: CalendarAccess;
+  /** Shows the system prompt or, after a denial, the system settings. */
+  requestAccess(): void;
+}
+
+export function useCalendarAccess(): CalendarAccessControl {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const access = useQuery(getCalendarAccess);
+
+  function requestAccess(): void {
+    requestCalendarAccess(runtime).catch(() =>
+      showToast(runtime, { message: t('appointments.calendar.accessFailed'), isError: true }),
+    );
+  }
+
+  return { access, requestAccess };
+}
