@@ -11,10 +11,10 @@ export function joinParts(parts: readonly (string | undefined)[]): string {
 }
 
 /** Formats `value` unless it was not recorded. */
-export function formatRecorded<Value>(
+export function formatRecorded<Value, Result = string>(
   value: Value | undefined,
-  format: (value: Value) => string,
-): string | undefined {
+  format: (value: Value) => Result,
+): Result | undefined {
   return value === undefined ? undefined : format(value);
 }
 

@@ -6,6 +6,7 @@ import { tombstoneReconciler } from '../storage.service';
 import type { Reconciler } from './reconciler';
 import { runReconciler } from './runReconciler';
 import { calendarReconciler } from '../appointments/calendarReconciler';
+import { installationReconciler } from '../sync/installation.service';
 import { syncReconciler } from '../sync/syncReconciler';
 import { healthReconciler } from '../health/healthReconciler';
 import { widgetReconciler } from '../widgets/widgetReconciler';
@@ -26,5 +27,7 @@ export const RECONCILERS: readonly Reconciler[] = [
 ];
 
 export async function runAllReconcilers(runtime: Runtime): Promise<void> {
+  // After a phone backup is restored, the old phone's event ids and anchors must be reset before they are used.
+  await runReconciler(runtime, installationReconciler);
   await Promise.all(RECONCILERS.map((reconciler) => runReconciler(runtime, reconciler)));
 }
