@@ -7,10 +7,12 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useUniwind } from 'uniwind';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { RuntimeContext } from './contexts/runtime';
 import { useAppLifecycle } from './contexts/useAppLifecycle';
+import { useAppliedAppearance } from './contexts/useAppliedAppearance';
 import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Ports } from './ports';
@@ -22,12 +24,22 @@ interface AppProps {
   ports: Ports;
 }
 
+function ThemedStatusBar(): ReactElement {
+  const { theme } = useUniwind();
+  return <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />;
+}
+
+function ThemedNavigator(): ReactElement {
+  useAppliedAppearance();
+  return <RootNavigator />;
+}
+
 function RuntimeRoot({ ports }: AppProps): ReactElement {
   const runtime = getRuntime(ports);
   useAppLifecycle(runtime);
   return (
     <RuntimeContext value={runtime}>
-      <RootNavigator />
+      <ThemedNavigator />
     </RuntimeContext>
   );
 }
@@ -39,7 +51,7 @@ export function App({ ports }: AppProps): ReactElement {
         <KeyboardProvider>
           <HeroUINativeProviderRaw config={HERO_UI_CONFIG}>
             <I18nextProvider i18n={i18n}>
-              <StatusBar style="auto" />
+              <ThemedStatusBar />
               <ErrorBoundary>
                 <RuntimeRoot ports={ports} />
               </ErrorBoundary>

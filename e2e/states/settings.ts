@@ -8,6 +8,25 @@ export const states: ScreenState[] = [
   { name: 'more-empty', path: '/more', scenario: 'new-patient' },
   { name: 'more-lapsed', path: '/more', scenario: 'pd-manual', entitlement: 'lapsed' },
   { name: 'settings', ...SETTINGS },
+  {
+    name: 'settings-data',
+    ...SETTINGS,
+    prepare: (page) => page.getByRole('button', { name: /^Export data/ }).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'settings-about',
+    ...SETTINGS,
+    prepare: (page) => page.getByText('Version').scrollIntoViewIfNeeded(),
+  },
+  { name: 'settings-erase', ...SETTINGS, prepare: (page) => pressControl(page, /^Erase all data/) },
+  { name: 'settings-accessibility', ...SETTINGS, path: '/settings/accessibility' },
+  { name: 'settings-licenses', ...SETTINGS, path: '/settings/licenses' },
+  {
+    name: 'settings-license-text',
+    ...SETTINGS,
+    path: '/settings/licenses',
+    prepare: (page) => pressControl(page, /^Inter, /),
+  },
   { name: 'settings-lapsed', ...SETTINGS, entitlement: 'lapsed' },
   { name: 'settings-profile', ...SETTINGS, prepare: (page) => pressControl(page, /^Name, /) },
   {

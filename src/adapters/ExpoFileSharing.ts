@@ -42,7 +42,7 @@ function findUnusedName(directory: Directory, name: string): string {
   const usedNames = new Set(directory.list().map((entry) => entry.name));
   let candidate = name;
   for (let copyNumber = 2; usedNames.has(candidate); copyNumber += 1) {
-    candidate = name.replace(/(\.\w+)?$/, ` (${copyNumber})$1`);
+    candidate = name.replace(/(\.\w+)?$/, `-${copyNumber}$1`);
   }
   return candidate;
 }

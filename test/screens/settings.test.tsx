@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
 
+import { getAppearance } from '../../src/services/appearance.service';
 import { findProfile, getFluidLimitOn } from '../../src/services/profile.service';
-import type { TestRuntimeOptions } from '../support/createTestRuntime';
+import { createTestRuntime, restartRuntime, type TestRuntimeOptions } from '../support/createTestRuntime';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
 
 const getRow = (name: string) => screen.getByRole('button', { name });
@@ -92,6 +94,63 @@ it.each([
 ] as const)('shows the subscription status when the entitlement is %s', async (entitlement, expected) => {
   await renderApp({ link: '/settings', entitlement });
   expect(getRow(`Subscription, ${expected}`)).toBeOnTheScreen();
+});
+
+describe('appearance', () => {
+  it('keeps the choice after a restart, also while lapsed', async () => {
+    const runtime = await renderApp({ link: '/settings', entitlement: 'lapsed' });
+    await pressControl('Dark', 'radio');
+    expect(getAppearance(restartRuntime(runtime))).toBe('dark');
+  });
+
+  it.each([
+    ['Dark', 'light-content'],
+    ['Light', 'dark-content'],
+  ])('gives the status bar the style for %s', async (label, expectedStyle) => {
+    await renderApp({ link: '/settings' });
+    await pressControl(label, 'radio');
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(expectedStyle);
+  });
+});
+
+describe('Erase all data', () => {
+  it('erases nothing before the acknowledgment', async () => {
+    const runtime = await openRow(/^Erase all data/);
+    await pressControl('Erase everything');
+    expect(findProfile(runtime)).toBeDefined();
+  });
+
+  it('offers an export first', async () => {
+    const runtime = await openRow(/^Erase all data/);
+    await pressControl('Export a copy first');
+    expect(runtime.ports.fileSharing.deliveredFiles).toHaveLength(1);
+  });
+
+  it('returns to the welcome step, also while lapsed', async () => {
+    await openRow(/^Erase all data/, { entitlement: 'lapsed' });
+    await pressControl('I understand this cannot be undone', 'switch');
+    await pressControl('Erase everything');
+    expect(screen.getByText('Welcome to Renday')).toBeOnTheScreen();
+  });
+});
+
+it('reports a record that could not be read', async () => {
+  const runtime = createTestRuntime();
+  runtime.ports.keyValueStore.set('record/fluidEntry/damaged', '{"id":');
+  runtime.records.get('fluidEntry', 'damaged');
+  await renderApp({ runtime, link: '/settings' });
+  expect(screen.getByText('1 record could not be read')).toBeOnTheScreen();
+});
+
+it('shows the license of the typeface', async () => {
+  await openRow(/^Licenses/);
+  await pressControl(/^Inter, /);
+  expect(screen.getByText(/licensed under the SIL Open Font License/)).toBeOnTheScreen();
+});
+
+it('shows the app version', async () => {
+  const runtime = await renderApp({ link: '/settings' });
+  expect(screen.getByText(runtime.ports.device.getAppVersion())).toBeOnTheScreen();
 });
 
 it('shows the disclaimer', async () => {

@@ -1,6 +1,13 @@
 export const settings = {
   title: 'Settings',
-  sections: { profile: 'About you', tracking: 'Tracking', app: 'App', notices: 'Good to know' },
+  sections: {
+    profile: 'About you',
+    app: 'App',
+    connections: 'Connections',
+    data: 'Your data',
+    notices: 'Good to know',
+    about: 'About Renday',
+  },
   profile: {
     title: 'About you',
     saved: 'Profile updated',
@@ -37,6 +44,86 @@ export const settings = {
     unusual: 'Is this right? That is very little for a whole day.',
   },
   remindersSubtitle: 'Times and lock screen details',
+  appearance: {
+    title: 'Appearance',
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+    descriptions: { system: 'Follows your phone', light: 'Always light', dark: 'Always dark' },
+  },
+  connections: {
+    on: 'On',
+    off: 'Off',
+    needsAttention: 'Needs attention',
+  },
+  version: 'Version',
+  unreadable: {
+    title_one: '{{count}} record could not be read',
+    title_other: '{{count}} records could not be read',
+    message:
+      'Renday keeps unreadable records but leaves them out of lists, reports and exports. Restoring an earlier export may bring them back.',
+  },
+  accessibility: {
+    title: 'Accessibility',
+    summary: 'Renday follows the accessibility settings of your phone. There is nothing to turn on here.',
+    textSize: {
+      title: 'Larger text',
+      message: 'Text grows with your phone’s text size, up to twice as large, and rows rearrange to fit.',
+    },
+    screenReader: {
+      title: 'VoiceOver and TalkBack',
+      message: 'Every control has a name. The fluid ring and the charts have a spoken summary.',
+    },
+    voiceControl: {
+      title: 'Voice control',
+      message: 'Say the name of a button, such as “Log vitals” or “Save”.',
+    },
+    oneHand: {
+      title: 'One hand',
+      message: 'Buttons are large and Save is at the bottom. Whatever a swipe does, a tap can do too.',
+    },
+    color: {
+      title: 'Color and contrast',
+      message:
+        'A status always has a word and an icon, never only a color. Choose light or dark in Settings.',
+    },
+    motion: {
+      title: 'Less motion',
+      message: 'Animations stop when your phone is set to reduce motion.',
+    },
+  },
+  licenses: {
+    title: 'Licenses',
+    content: 'Typeface and content',
+    libraries: 'Open-source libraries',
+    loinc: 'Lab test codes',
+    usedUnder: 'Renday uses {{name}} under the {{license}} license.',
+  },
+  erase: {
+    title: 'Erase all data',
+    subtitle: 'Remove everything from this phone',
+    removed: {
+      title: 'Removed from this phone',
+      message:
+        'All records and settings, reminders, the calendar events that Renday added, widget content and your sync sign-in.',
+    },
+    copies: {
+      title: 'Copies elsewhere stay',
+      message:
+        'A synced copy stays on your server. So do exported files, phone backups and entries in your health app.',
+    },
+    subscription: {
+      title: 'Your plan does not change',
+      message: 'Erasing does not cancel a subscription or restart the trial.',
+    },
+    exportFirst: 'Export a copy first',
+    acknowledge: 'I understand this cannot be undone',
+    confirm: 'Erase everything',
+    done: 'All data erased',
+    doneExceptCalendar: 'All data erased. Delete Renday’s events in your calendar app.',
+    failedTitle: 'Your data was not erased',
+    failedMessage: 'Try again. Sync and the health app connection may already be off.',
+  },
   subscription: {
     trial_one: 'Free trial, {{count}} day left',
     trial_other: 'Free trial, {{count}} days left',

@@ -1,3 +1,8 @@
+import { ExportDataSheet } from '../../screens/backup/ExportData.sheet';
+import { RestoreDataSheet } from '../../screens/backup/RestoreData.sheet';
 import type { RouteTable } from '../route';
 
-export const backupRoutes = {} satisfies RouteTable;
+export const backupRoutes = {
+  ExportData: { component: ExportDataSheet, presentation: 'sheet' },
+  RestoreData: { component: RestoreDataSheet, presentation: 'sheet', isInSetup: true },
+} satisfies RouteTable;

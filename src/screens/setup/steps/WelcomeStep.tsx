@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { useNavigator } from '../../../contexts/navigator';
 import { StepFrame } from '../components/StepFrame';
 import { WelcomeIllustration } from '../components/WelcomeIllustration';
 import type { StepProps } from '../step';
@@ -17,6 +18,32 @@ const BENEFITS = [
   { key: 'trends', icon: ChartLine, tone: 'dialysis' },
   { key: 'privacy', icon: ShieldCheck, tone: 'success' },
 ] as const;
+
+function ReturningPatientActions(): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    <View className="gap-2">
+      <Text variant="secondary" className="text-center">
+        {t('setup.welcome.returning')}
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="tinted"
+          className="grow"
+          label={t('backup.restore.title')}
+          onPress={() => navigator.open('RestoreData')}
+        />
+        <Button
+          variant="tinted"
+          className="grow"
+          label={t('setup.welcome.joinSync')}
+          onPress={() => navigator.open('SyncJoin')}
+        />
+      </View>
+    </View>
+  );
+}
 
 export function WelcomeStep({ onContinue }: StepProps): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +73,7 @@ export function WelcomeStep({ onContinue }: StepProps): ReactElement {
           ))}
         </View>
       </View>
+      <ReturningPatientActions />
     </StepFrame>
   );
 }

@@ -1,0 +1,32 @@
+import { loadScenario } from '../../dev/scenarios';
+import { updateProfile } from '../../src/services/profile.service';
+import { createTestRuntime } from './createTestRuntime';
+
+/** Returns a short history that has a record of every collection. */
+export function createSampleRuntime() {
+  const runtime = createTestRuntime({ scenario: 'fresh-install' });
+  const { records } = runtime;
+  loadScenario(runtime.ports, { modality: 'pdManual', dayCount: 2 });
+  updateProfile(runtime, { fluidLimitMl: 1200, allergies: 'Penicillin, "rash"\nLatex' });
+  records.save('lapsedPeriod', {
+    id: '2026-03-01T00:00:00.000Z',
+    startedAt: '2026-03-01T00:00:00.000Z',
+    endedAt: '2026-03-05T00:00:00.000Z',
+  });
+  records.save('praEntry', { id: 'zero-pra', date: '2025-01-15', percent: 0, type: 'cPRA' });
+  records.save('dialysisSession', {
+    id: 'negative-uf',
+    kind: 'pdManual',
+    startAt: '2027-01-09T13:00:00.000Z',
+    fillMl: 2000,
+    drainMl: 1850,
+    ufMl: -150,
+  });
+  records.save('medication', {
+    ...records.list('medication')[0]!,
+    id: 'inactive',
+    name: 'Warfarin',
+    active: false,
+  });
+  return runtime;
+}
