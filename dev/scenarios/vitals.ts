@@ -35,7 +35,8 @@ function pickSymptoms({ pickNumber }: Scenario): Symptom[] {
 
 /** Returns a slow wave from -1 to 1, so that weight and blood pressure rise and fall together. */
 function getFluidLevel({ today }: Scenario, date: CalendarDate): number {
-  return -Math.cos(countDaysBetween(date, today) / 9);
+  const ageDays = countDaysBetween(date, today);
+  return -0.6 * Math.cos(ageDays / 11) - 0.4 * Math.cos(ageDays / 140);
 }
 
 function createPressureReading(scenario: Scenario, date: CalendarDate, time: string): ReadingDraft {

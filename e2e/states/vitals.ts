@@ -19,6 +19,15 @@ export const states: ScreenState[] = [
     prepare: (page) => logValues(page, { Systolic: '128', Diastolic: '78' }),
   },
   {
+    name: 'vitals-two-readings-at-one-instant',
+    path: '/vitals',
+    scenario: 'new-patient',
+    prepare: async (page) => {
+      await logValues(page, { Systolic: '128', Diastolic: '78', Weight: '71.4' });
+      await logValues(page, { Systolic: '140', Diastolic: '84', Weight: '71.4' });
+    },
+  },
+  {
     name: 'vitals-hemodialysis-weight',
     path: '/vitals',
     scenario: 'clinic-hd',
@@ -65,11 +74,10 @@ export const states: ScreenState[] = [
       await page.getByRole('heading', { name: 'Reading saved' }).waitFor();
     },
   },
-  { name: 'vitals-targets', path: '/vitals/target', scenario: 'pd-manual' },
   {
     name: 'vitals-target-form',
     path: '/vitals/target',
-    scenario: 'new-patient',
+    scenario: 'pd-manual',
     prepare: (page) => pressControl(page, 'Set target weight'),
   },
 ];

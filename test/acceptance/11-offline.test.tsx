@@ -7,6 +7,7 @@ import { saveReading } from '../support/saveReading';
 it('saves a vital and charts it while the network is unreachable', async () => {
   const runtime = createTestRuntime();
   runtime.ports.billing.connection.mode = 'unreachable';
+  runtime.ports.remoteStorage.connection.mode = 'unreachable';
   saveReading(runtime, '2027-01-10T07:00', { weightKg: 72 });
   await renderApp({ runtime, link: '/vitals' });
   await pressControl('Log vitals');

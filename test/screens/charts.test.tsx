@@ -88,6 +88,11 @@ describe('LineChart', () => {
     expect(screen.getByText('60', INCLUDE_HIDDEN)).toBeOnTheScreen();
   });
 
+  it('extends the value axis to minimumValueBounds', async () => {
+    await renderLineChart(points, { minimumValueBounds: { min: 60, max: 100 } });
+    expect(screen.getByText('100', INCLUDE_HIDDEN)).toBeOnTheScreen();
+  });
+
   it('names each of several series in a legend', async () => {
     const series = ['Before', 'After'].map((label) => ({ label, tone: 'accent' as const, points }));
     await renderLineChart([], { series });

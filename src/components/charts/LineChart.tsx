@@ -47,6 +47,7 @@ function LinePlot({
   dataSeries,
   timeBounds,
   valueBounds,
+  minimumValueBounds,
   band,
   hasTimeOfDay,
   formatValue,
@@ -66,9 +67,10 @@ function LinePlot({
     .filter(({ steps }) => steps.length > 0);
 
   const values = [...readings, ...references.flatMap(({ steps }) => steps)].map(({ value }) => value);
+  const coveredValues = [band?.low, band?.high, minimumValueBounds?.min, minimumValueBounds?.max];
   const axis = valueBounds
     ? createValueAxis([valueBounds.min, valueBounds.max], FIXED_AXIS_INTERVAL_COUNT)
-    : createValueAxis([...values, band?.low, band?.high].filter((value) => value !== undefined));
+    : createValueAxis([...values, ...coveredValues].filter((value) => value !== undefined));
   const plot = usePlot(axis, height);
   const toX = createLinearScale(timeBounds, PLOT_INSET, plot.width - PLOT_INSET);
 

@@ -33,6 +33,8 @@ export interface LineChartProps extends ChartProps {
   range?: DateRange;
   /** A fixed value axis, such as 0 to 100. It defaults to round values around the points. */
   valueBounds?: { min: number; max: number };
+  /** The default value axis covers at least these bounds, so that a small change does not fill the chart. */
+  minimumValueBounds?: { min: number; max: number };
   /** A shaded reference range. A missing end extends to the edge of the chart. */
   band?: { low?: number; high?: number };
   /** Shows the time of day with the value under a finger. */

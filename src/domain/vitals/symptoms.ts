@@ -1,6 +1,6 @@
 import type { Modality } from '../profile/profile';
 
-export const STANDARD_SYMPTOMS = [
+const GENERAL_SYMPTOMS = [
   'tiredness',
   'cramps',
   'itching',
@@ -9,6 +9,10 @@ export const STANDARD_SYMPTOMS = [
   'nausea',
   'breathlessness',
   'chestPain',
+] as const;
+
+export const STANDARD_SYMPTOMS = [
+  ...GENERAL_SYMPTOMS,
   'bellyPain',
   'exitSiteInfection',
   'noFistulaBuzz',
@@ -25,18 +29,7 @@ export const STANDARD_SYMPTOMS = [
   'lowMood',
 ] as const;
 
-export type StandardSymptom = (typeof STANDARD_SYMPTOMS)[number];
-
-const GENERAL_SYMPTOMS: readonly StandardSymptom[] = [
-  'tiredness',
-  'cramps',
-  'itching',
-  'swelling',
-  'dizziness',
-  'nausea',
-  'breathlessness',
-  'chestPain',
-];
+type StandardSymptom = (typeof STANDARD_SYMPTOMS)[number];
 
 export function isStandardSymptom(name: string): name is StandardSymptom {
   return STANDARD_SYMPTOMS.some((symptom) => symptom === name);

@@ -2,7 +2,7 @@ import type { Bounds } from '../../lib/measures';
 import { isFarFromLastWeight } from '../weightChange';
 import type { VitalName } from './reading';
 
-export type UnusualVitalReason = 'low' | 'high' | 'farFromLastWeight';
+type UnusualVitalReason = 'low' | 'high' | 'farFromLastWeight';
 
 const USUAL_BOUNDS: Partial<Record<VitalName, Bounds>> = {
   systolic: { min: 90, max: 179 },

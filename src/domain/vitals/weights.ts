@@ -3,7 +3,7 @@ import { MINUTE_MS, type Instant } from '../../lib/dates';
 import type { DialysisSession } from '../dialysis/session';
 import type { VitalReading } from './reading';
 
-export type WeightSource = 'reading' | 'preDialysis' | 'postDialysis';
+type WeightSource = 'reading' | 'preDialysis' | 'postDialysis';
 
 export interface Weight {
   weightKg: number;

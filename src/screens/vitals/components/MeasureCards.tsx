@@ -20,6 +20,9 @@ interface MeasureCardProps<MeasureTrend> {
 }
 
 const COMPACT_CHART_HEIGHT = 110;
+const PULSE_AXIS_BOUNDS = { min: 60, max: 100 };
+const CELSIUS_AXIS_BOUNDS = { min: 36, max: 38 };
+const FAHRENHEIT_AXIS_BOUNDS = { min: 97, max: 100 };
 
 export function BloodPressureCard({ trend, range }: MeasureCardProps<BloodPressureTrend>): ReactElement {
   const { t } = useTranslation();
@@ -68,6 +71,7 @@ export function PulseCard({ trend, range }: MeasureCardProps<Trend>): ReactEleme
         range={range}
         height={COMPACT_CHART_HEIGHT}
         hasTimeOfDay
+        minimumValueBounds={PULSE_AXIS_BOUNDS}
         formatValue={(value) => `${formatNumber(value)} ${unit}`}
         series={[{ label: title, tone: 'vitals', points }]}
       />
@@ -95,6 +99,7 @@ export function TemperatureCard({ trend, range }: MeasureCardProps<Trend>): Reac
         range={range}
         height={COMPACT_CHART_HEIGHT}
         hasTimeOfDay
+        minimumValueBounds={temperature.unit === 'celsius' ? CELSIUS_AXIS_BOUNDS : FAHRENHEIT_AXIS_BOUNDS}
         formatValue={(value) => formatDisplayedValue(value, temperature)}
         series={[{ label: title, tone: 'warning', points }]}
       />

@@ -53,10 +53,10 @@ export function SymptomsCard({ trends, range }: SymptomsCardProps): ReactElement
         aria-label={t('vitals.trend.symptomChoice')}
         className="flex-row flex-wrap gap-2"
       >
-        {trends.map(({ name, points: { length: count } }) => (
+        {trends.map(({ name, points: { length: entryCount } }) => (
           <Chip
             key={name}
-            label={t('vitals.trend.symptomCount', { symptom: formatSymptomName(name), count })}
+            label={t('vitals.trend.symptomCount', { symptom: formatSymptomName(name), entryCount })}
             isSelected={name === trend?.name}
             onPress={() => setChosenName(name)}
           />

@@ -6,24 +6,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { Field } from '../../../components/forms/Field';
 import { TextField } from '../../../components/forms/TextField';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useQuery } from '../../../contexts/useQuery';
 import { MAX_NAME_LENGTH } from '../../../domain/record';
-import { SEVERITIES, type Severity } from '../../../domain/vitals/reading';
+import type { Severity } from '../../../domain/vitals/reading';
 import { listCommonSymptoms, STANDARD_SYMPTOMS } from '../../../domain/vitals/symptoms';
-import { formatSeverity, formatSymptomName } from '../../../i18n/formatVitals';
 import { findProfile } from '../../../services/profile.service';
 import { addTypedSymptom, type ReadingForm } from './readingForm';
+import { SymptomChip } from './SymptomChip';
 
 interface SymptomsFieldProps {
   form: ReadingForm;
   ownSymptoms: readonly string[];
 }
 
-/** Symptom chips, a field for the patient's own symptom, and a severity control for each one chosen. */
+/** The common symptoms, and on request the others with a field for the patient's own. */
 export function SymptomsField({ form, ownSymptoms }: SymptomsFieldProps): ReactElement {
   const { t } = useTranslation();
   const modality = useQuery(findProfile)?.modality ?? 'none';
@@ -59,12 +57,12 @@ export function SymptomsField({ form, ownSymptoms }: SymptomsFieldProps): ReactE
       <Field label={t('vitals.measures.symptoms')} hint={t('vitals.form.symptomsHint')}>
         <View className="flex-row flex-wrap gap-2">
           {[...offeredNames].map((name) => (
-            <Chip
+            <SymptomChip
               key={name}
-              role="checkbox"
-              label={formatSymptomName(name)}
-              isSelected={chosenNames.includes(name)}
-              onPress={() => toggleSymptom(name)}
+              name={name}
+              severity={symptoms.find((symptom) => symptom.name === name)?.severity}
+              onToggle={() => toggleSymptom(name)}
+              onChangeSeverity={(severity) => setSeverity(name, severity)}
             />
           ))}
         </View>
@@ -97,16 +95,6 @@ export function SymptomsField({ form, ownSymptoms }: SymptomsFieldProps): ReactE
           />
         </View>
       )}
-      {symptoms.map(({ name, severity }) => (
-        <Field key={name} label={formatSymptomName(name)}>
-          <SegmentedControl
-            label={t('vitals.form.severityOf', { symptom: formatSymptomName(name) })}
-            options={SEVERITIES.map((value) => ({ value, label: formatSeverity(value) }))}
-            value={severity}
-            onChange={(value) => setSeverity(name, value)}
-          />
-        </Field>
-      ))}
     </>
   );
 }

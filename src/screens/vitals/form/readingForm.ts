@@ -35,7 +35,7 @@ export interface ReadingFormValues extends Record<VitalName, string> {
 
 export type ReadingForm = SchemaForm<ReadingFormValues, ReadingDraft>;
 
-export interface VitalField {
+interface VitalField {
   label: string;
   unit: string;
   decimals: number;
