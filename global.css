@@ -17,8 +17,8 @@
   --text-sm--line-height: 1.35;
   --text-base: 16px;
   --text-base--line-height: 1.35;
-  --text-lg: 18px;
-  --text-lg--line-height: 1.3;
+  --text-lg: 20px;
+  --text-lg--line-height: 1.25;
   --text-xl: 20px;
   --text-xl--line-height: 1.25;
   --text-2xl: 22px;

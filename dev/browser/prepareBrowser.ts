@@ -4,6 +4,7 @@ import { Dimensions, TextInput } from 'react-native';
 const TEXT_SIZES = [
   { name: 'sm', size: 14, maxScale: 2 },
   { name: 'base', size: 16, maxScale: 2 },
+  { name: 'lg', size: 20, maxScale: 1.25 },
   { name: 'xl', size: 20, maxScale: 1.5 },
   { name: '2xl', size: 22, maxScale: 1.5 },
   { name: '3xl', size: 28, maxScale: 1.25 },

@@ -78,7 +78,7 @@ export function Row({
           </View>
         ) : null}
       </View>
-      {(hasChevron || isLocked) && (
+      {((hasChevron && !isStacked) || isLocked) && (
         <Icon icon={isLocked ? Lock : ChevronRight} tone="muted" size={isLocked ? 16 : 20} />
       )}
     </>

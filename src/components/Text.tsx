@@ -15,6 +15,8 @@ const VARIANTS = {
   title: { className: 'text-3xl font-bold tracking-tight', maxFontScale: 1.25 },
   stat: { className: 'text-2xl font-bold tabular-nums', maxFontScale: 1.5 },
   heading: { className: 'text-xl font-semibold', maxFontScale: 1.5 },
+  /** A heading between two header buttons, which leave it little width. */
+  barTitle: { className: 'text-lg font-semibold', maxFontScale: 1.25 },
   label: { className: 'text-base font-semibold', maxFontScale: 2 },
   body: { className: 'text-base font-normal', maxFontScale: 2 },
   caption: { className: 'text-sm font-semibold', maxFontScale: 2 },

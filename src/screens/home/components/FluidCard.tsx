@@ -25,7 +25,7 @@ export function FluidCard(): ReactElement {
   const { drink } = useMeasures();
   const total = useQuery(getFluidToday);
   const isStacked = useIsStacked();
-  const buttonClasses = isStacked ? 'grow basis-2/5 px-2' : 'grow px-2';
+  const buttonClasses = isStacked ? 'grow basis-2/5 px-2' : 'grow px-1';
 
   function addDrink(ml: number): void {
     runWrite({
@@ -48,7 +48,7 @@ export function FluidCard(): ReactElement {
       <View className={isStacked ? 'mb-3' : '-mt-3 mb-3'}>
         <FluidRing total={total} measure={drink} />
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-1.5">
         {listQuickAmountsMl(drink).map((ml) => (
           <Button
             key={ml}
@@ -66,7 +66,7 @@ export function FluidCard(): ReactElement {
           label={t('fluid.custom')}
           accessibleName={t('fluid.customAmount')}
           onPress={() => navigator.open('FluidEntry')}
-          className={isStacked ? buttonClasses : 'px-3'}
+          className={isStacked ? buttonClasses : 'grow px-2'}
         />
       </View>
     </Card>
