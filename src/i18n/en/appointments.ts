@@ -35,8 +35,6 @@ export const appointments = {
     inProgress: 'Happening now',
     ended: 'Ended',
     inDays: 'In {{count}} days',
-    repeatsUntil: '{{days}} until {{date}}',
-    everyDay: 'Every day',
   },
   fields: {
     type: 'Type',

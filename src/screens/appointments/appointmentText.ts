@@ -1,11 +1,10 @@
 import type { Appointment } from '../../domain/appointments/appointment';
 import { t } from '../../i18n';
 import { formatDuration } from '../../i18n/format';
-import { DAY_MS, MINUTE_MS, type CalendarDate } from '../../lib/dates';
-import { formatShortDate, formatTime, formatWeekday } from '../../lib/formatDates';
+import { DAY_MS, MINUTE_MS } from '../../lib/dates';
+import { formatTime } from '../../lib/formatDates';
 
 const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
-const DAYS_PER_WEEK = 7;
 
 /** "9:30 AM to 10:15 AM" */
 export function formatTimeRange({ startAt, endAt }: Appointment): string {
@@ -25,17 +24,4 @@ export function formatReminderOffset(remindMin: number | undefined): string {
 export function describeReminder(remindMin: number | undefined): string {
   const offset = formatReminderOffset(remindMin);
   return remindMin ? t('appointments.reminder.before', { offset }) : offset;
-}
-
-/** "Mon, Wed, Fri until Mar 31" */
-export function describeRepeat(
-  weekdays: readonly number[],
-  until: CalendarDate | undefined,
-  today: CalendarDate,
-): string {
-  const days =
-    weekdays.length === DAYS_PER_WEEK
-      ? t('appointments.detail.everyDay')
-      : weekdays.map((weekday) => formatWeekday(weekday, 'shortWeekday')).join(', ');
-  return until ? t('appointments.detail.repeatsUntil', { days, date: formatShortDate(until, today) }) : days;
 }

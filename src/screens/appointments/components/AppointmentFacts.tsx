@@ -7,11 +7,13 @@ import { RowGroup } from '../../../components/RowGroup';
 import { useNavigator } from '../../../contexts/navigator';
 import { useQuery, useToday } from '../../../contexts/useQuery';
 import type { Appointment } from '../../../domain/appointments/appointment';
+import { formatWeekdays } from '../../../i18n/format';
 import { toCalendarDate } from '../../../lib/dates';
+import { formatDate } from '../../../lib/formatDates';
 import { getSeriesEnd } from '../../../services/appointments/appointments.service';
 import { getCalendarAccess } from '../../../services/appointments/calendarAccess.service';
 import { hasMirrorFailed } from '../../../services/appointments/calendarReconciler';
-import { describeReminder, describeRepeat } from '../appointmentText';
+import { describeReminder } from '../appointmentText';
 
 function CalendarRow({ isMirrored }: { isMirrored: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -47,12 +49,8 @@ export function AppointmentFacts({ appointment }: { appointment: Appointment }):
 
   return (
     <RowGroup>
-      {series && (
-        <FactRow
-          label={t('appointments.list.repeats')}
-          value={describeRepeat(series.weekdays, until, today)}
-        />
-      )}
+      {series && <FactRow label={t('appointments.list.repeats')} value={formatWeekdays(series.weekdays)} />}
+      {until ? <FactRow label={t('appointments.fields.until')} value={formatDate(until)} /> : null}
       <FactRow label={t('appointments.fields.reminder')} value={describeReminder(remindMin)} />
       <CalendarRow isMirrored={mirror} />
     </RowGroup>

@@ -16,17 +16,19 @@ import { formatDate, formatTime } from '../../../lib/formatDates';
 import { TYPE_STYLES } from '../typeStyles';
 import { useDeleteAppointment } from '../useDeleteAppointment';
 
-/** Decorative: the row's accessible name has the date. */
+/** Decorative: the row's accessible name has the date. Its opaque base keeps the contrast on a selected row. */
 function DateTile({ appointment: { type, startAt } }: { appointment: Appointment }): ReactElement {
   const { tone } = TYPE_STYLES[type];
   return (
-    <View aria-hidden className={cn('size-12 items-center justify-center rounded-2xl', TINT_CLASSES[tone])}>
-      <Text variant="axis" tone={tone} className="font-semibold">
-        {formatDate(toCalendarDate(startAt), 'shortWeekday')}
-      </Text>
-      <Text variant="label" tone={tone} maxFontSizeMultiplier={1} className="leading-5 tabular-nums">
-        {new Date(startAt).getDate()}
-      </Text>
+    <View aria-hidden className="rounded-2xl bg-surface">
+      <View className={cn('size-12 items-center justify-center rounded-2xl', TINT_CLASSES[tone])}>
+        <Text variant="axis" tone={tone} className="font-semibold">
+          {formatDate(toCalendarDate(startAt), 'shortWeekday')}
+        </Text>
+        <Text variant="label" tone={tone} maxFontSizeMultiplier={1} className="leading-5 tabular-nums">
+          {new Date(startAt).getDate()}
+        </Text>
+      </View>
     </View>
   );
 }
