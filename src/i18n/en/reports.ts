@@ -1,1 +1,50 @@
-export const reports = {};
+import { reportPdf } from './reportPdf';
+
+export const reports = {
+  title: 'Reports',
+  subtitle: 'Made on this phone',
+  yourData: 'Your data',
+  privacy: 'A report leaves this phone only when you share, print or save it.',
+  snapshot: {
+    title: 'Caregiver snapshot',
+    description: 'How you are doing, your medications and who to call, in plain words.',
+    format: 'One-page PDF',
+  },
+  visit: {
+    title: 'Visit summary',
+    description: 'For your kidney doctor: a one-minute overview, then charts and logs.',
+    format: 'PDF, you choose the dates',
+    include: 'Include',
+    includedCount: '{{includedCount}} of {{sectionCount}}',
+    preview: 'Preview',
+    noSections: 'Turn on at least one section.',
+  },
+  sections: {
+    dialysis: { title: 'Dialysis', hint: 'UF chart and every session' },
+    fluid: { title: 'Fluid', hint: 'Daily totals against your limit' },
+    vitals: { title: 'Vitals', hint: 'Weight, blood pressure, pulse, temperature' },
+    symptoms: { title: 'Symptoms', hint: 'What you felt, and when' },
+    labs: { title: 'Labs', hint: 'Results and their ranges' },
+    medications: { title: 'Medications and doses', hint: 'Your list, allergies and doses taken' },
+    transplant: { title: 'Transplant', hint: 'Status, PRA and overdue items' },
+    appointments: { title: 'Appointments', hint: 'In these dates, and the next ones' },
+  },
+  preview: {
+    label: '{{title}} preview',
+    details_one: '{{count}} page, {{paper}}. Pinch to zoom.',
+    details_other: '{{count}} pages, {{paper}}. Pinch to zoom.',
+    paper: { letter: 'Letter', a4: 'A4' },
+    loading: 'Preparing your report',
+    failedTitle: 'The report didn’t open',
+    failedMessage: 'Your records are safe. Try again, or choose fewer days.',
+    actions: { share: 'Share', print: 'Print', save: 'Save' },
+    failed: {
+      share: 'The report wasn’t shared',
+      print: 'The report wasn’t printed',
+      save: 'The report wasn’t saved',
+    },
+    failedHint: 'Your phone may be out of space.',
+    saved: 'PDF saved',
+  },
+  pdf: reportPdf,
+};
