@@ -57,7 +57,7 @@ describe('Health settings', () => {
   it('turns reading on while lapsed and says that readings wait', async () => {
     await renderHealth({}, { entitlement: 'lapsed' });
     await pressControl('Weight from a scale', 'switch');
-    expect(screen.getByText('New readings are waiting')).toBeOnTheScreen();
+    expect(screen.getByText('Adding is paused')).toBeOnTheScreen();
   });
 
   it('removes the failure banner after a successful retry', async () => {

@@ -14,11 +14,11 @@ export const health = {
   write: {
     title: 'Save to {{platform}}',
     descriptions: {
-      bloodPressure: 'Top and bottom numbers from Vitals',
+      bloodPressure: 'Top and bottom numbers',
       pulse: 'Saved as heart rate',
-      weight: 'Weights you log in Vitals',
-      temperature: 'Body temperature from Vitals',
-      water: 'Every drink you log, saved as water',
+      weight: 'Weights from Vitals',
+      temperature: 'Body temperature',
+      water: 'Every drink you log',
     },
     footer: 'Covers what you log from now on. When you edit or delete an entry, {{platform}} follows.',
   },
@@ -33,8 +33,8 @@ export const health = {
     hiddenDenial:
       'Nothing arriving? Apple Health does not tell Renday when reading is not allowed. {{steps}}',
     lapsed: {
-      title: 'New readings are waiting',
-      message: 'They stay in {{platform}} and are added when you subscribe.',
+      title: 'Adding is paused',
+      message: 'New readings wait in {{platform}}.',
     },
   },
   permission: {
@@ -63,7 +63,7 @@ export const health = {
   actionFailed: 'That did not work. Check that {{platform}} opens and your phone has free space.',
   unavailable: {
     title: '{{platform}} is not on this device',
-    message: 'Renday works fully without it. Your records stay here, and you can export them from Settings.',
+    message: 'Renday works fully without it. You can export your records from Settings.',
   },
   needsInstall: {
     title: 'Get {{platform}}',
