@@ -59,7 +59,7 @@ describe('Add results', () => {
     await renderApp({ link: '/labs/new' });
     await pressControl('Add another test');
     await typeText('Search tests', 'crp');
-    await pressControl('Add C-reactive protein');
+    await pressControl(/^C-reactive protein, /);
     await typeText('C-reactive protein', '5');
     await pressControl('Options for C-reactive protein');
     await pressControl('Less than', 'radio');
@@ -67,6 +67,15 @@ describe('Add results', () => {
     await pressControl('Save');
     await pressControl('Labs', 'tab');
     expect(screen.getByRole('button', { name: /<5 mg\/L, In range$/ })).toBeOnTheScreen();
+  });
+
+  it('keeps typed values while a test is added', async () => {
+    const runtime = await renderApp({ link: '/labs/new' });
+    await typeText('Sodium', '138');
+    await pressControl('Add another test');
+    await pressControl(/^Ferritin, /);
+    await pressControl('Save');
+    expect(runtime.records.list('labResult')).toMatchObject([{ testId: 'sodium', value: 138 }]);
   });
 
   it('creates a custom test with its unit and range', async () => {

@@ -49,7 +49,7 @@ export const labs = {
   },
   info: {
     title: 'Learn about this test',
-    subtitle: 'What it shows and why it matters',
+    subtitle: 'Why it is measured',
     summary: 'What it measures',
     relevance: 'Why it matters',
     loading: 'Loading',
@@ -71,7 +71,6 @@ export const labs = {
     noValues: 'Enter at least one result.',
     unusual: 'Is this right? Your last result was {{result}}.',
     addTest: 'Add another test',
-    addNamedTest: 'Add {{name}}',
     createTest: 'Create your own test',
     confirmTest: 'Add test',
     saved_one: 'Result saved',

@@ -1,10 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { DateField } from '../../components/forms/DateTimeFields';
 import { NoteField } from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { useNavigator } from '../../contexts/navigator';
 import { useRuntime } from '../../contexts/runtime';
 import { useQuery, useToday } from '../../contexts/useQuery';
 import { useWrite } from '../../contexts/useWrite';
@@ -14,14 +18,15 @@ import { MissingRecordSheet } from '../../layouts/MissingRecord';
 import { saveLabDraw, type LabDraw } from '../../services/labs/labDraw.service';
 import { listUsualLabTests } from '../../services/labs/labResults.service';
 import { findLabTest } from '../../services/labs/labTests.service';
+import { takePickedLabTest } from '../../services/labs/pickedTest.service';
 import { deleteRecord } from '../../services/records.service';
 import { createDrawSchema, createEntryValues } from './forms/drawSchema';
 import { EntryField } from './forms/EntryField';
-import { TestPicker } from './forms/TestPicker';
 
 function LabDrawForm({ onlyTest }: { onlyTest?: LabTest }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const navigator = useNavigator();
   const runWrite = useWrite();
   const today = useToday();
   const [tests, setTests] = useState(() => (onlyTest ? [onlyTest] : listUsualLabTests(runtime)));
@@ -32,7 +37,9 @@ function LabDrawForm({ onlyTest }: { onlyTest?: LabTest }): ReactElement {
   });
   const { append } = useFieldArray({ control: form.control, name: 'entries' });
 
-  function addTest(test: LabTest): void {
+  const addPickedTest = useCallback(() => {
+    const test = takePickedLabTest(runtime);
+    if (!test) return;
     const index = tests.findIndex(({ id }) => id === test.id);
     if (index >= 0) {
       form.setFocus(`entries.${index}.text`);
@@ -40,7 +47,8 @@ function LabDrawForm({ onlyTest }: { onlyTest?: LabTest }): ReactElement {
     }
     append(createEntryValues(test), { focusName: `entries.${tests.length}.text` });
     setTests([...tests, test]);
-  }
+  }, [append, form, runtime, tests]);
+  useFocusEffect(addPickedTest);
 
   function saveDraw(draw: LabDraw): boolean {
     return runWrite({
@@ -67,7 +75,14 @@ function LabDrawForm({ onlyTest }: { onlyTest?: LabTest }): ReactElement {
           isOnlyEntry={onlyTest !== undefined}
         />
       ))}
-      {!onlyTest && <TestPicker listedIds={tests.map(({ id }) => id)} onPick={addTest} />}
+      {!onlyTest && (
+        <Button
+          variant="tinted"
+          icon={Plus}
+          label={t('labs.form.addTest')}
+          onPress={() => navigator.open('LabTestPicker', { listedIds: tests.map(({ id }) => id).join(',') })}
+        />
+      )}
       <NoteField control={form.control} name="note" />
     </FormSheetLayout>
   );

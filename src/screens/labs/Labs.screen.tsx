@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Text } from '../../components/Text';
 import { useNavigator } from '../../contexts/navigator';
 import { useQuery, useToday } from '../../contexts/useQuery';
-import { findCatalogTest } from '../../domain/labs/catalog';
+import { getLabCategory } from '../../domain/labs/catalog';
 import { LAB_CATEGORIES } from '../../domain/labs/catalog/catalogTest';
 import { ListLayout } from '../../layouts/List.layout';
 import { PageLayout } from '../../layouts/Page.layout';
@@ -75,7 +75,7 @@ export function LabsScreen(): ReactElement {
   const sections = LAB_CATEGORIES.map((category) => ({
     key: category,
     title: t(`labs.categories.${category}`),
-    items: matches.filter(({ id }) => (findCatalogTest(id)?.category ?? 'custom') === category),
+    items: matches.filter(({ id }) => getLabCategory(id) === category),
   })).filter(({ items }) => items.length > 0);
 
   return (

@@ -1,6 +1,6 @@
 import { BLOOD_TESTS } from './blood';
 import { BONE_TESTS } from './bone';
-import type { CatalogTest, CatalogUnit } from './catalogTest';
+import type { CatalogTest, CatalogUnit, LabCategory } from './catalogTest';
 import { ELECTROLYTES_TESTS } from './electrolytes';
 import { GENERAL_TESTS } from './general';
 import { KIDNEY_TESTS } from './kidney';
@@ -38,6 +38,10 @@ const SI_REGION_CODES = 'AU CA CH CN CZ DK FI FR GB HK IE MY NL NO NZ SE SG ZA'.
 
 export function findCatalogTest(id: string): CatalogTest<CatalogTestId> | undefined {
   return LAB_CATALOG.find((test) => test.id === id);
+}
+
+export function getLabCategory(testId: string): LabCategory {
+  return findCatalogTest(testId)?.category ?? 'custom';
 }
 
 export function findCatalogUnit(testId: string, unit: string): CatalogUnit | undefined {

@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '../../../components/Button';
 import { Field } from '../../../components/forms/Field';
@@ -20,9 +20,9 @@ import { getLabModality } from '../../../services/labs/labTests.service';
 import { PotassiumPrompt } from '../components/PotassiumPrompt';
 import { parseEntry, splitComparator, type DrawValues } from './drawSchema';
 import { EntryOptions } from './EntryOptions';
+import { getInlineUnit } from './inlineUnit';
 
-/** A longer unit would leave no room for the digits, so it goes under the test's name. */
-const MAX_INLINE_UNIT_LENGTH = 8;
+const INLINE_MIN_WIDTH = 360;
 
 interface EntryFieldProps {
   control: Control<DrawValues, unknown, unknown>;
@@ -37,7 +37,8 @@ interface EntryFieldProps {
 export function EntryField({ control, index, test, result, isOnlyEntry }: EntryFieldProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const isStacked = useIsStacked();
+  const { width } = useWindowDimensions();
+  const isStacked = useIsStacked() || width < INLINE_MIN_WIDTH;
   const modality = useQuery(getLabModality);
   const latest = useQuery(findLatestLabResult, test.id);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -51,7 +52,7 @@ export function EntryField({ control, index, test, result, isOnlyEntry }: EntryF
   const { entry } = parseEntry({ testId: test.id, name: test.name, text, unit, timing: null });
   // The first digits of a value, such as the 1 of 138, are not worth a warning.
   const isUnusual = !isEditing && !result && entry && latest && isUnusualChange(latest, entry);
-  const inlineUnit = unit.length <= MAX_INLINE_UNIT_LENGTH ? unit : undefined;
+  const inlineUnit = getInlineUnit(unit);
   const range = formatLabRange(test.id, getLabRange(test, modality, unit), unit);
 
   return (

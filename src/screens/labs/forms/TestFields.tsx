@@ -6,6 +6,7 @@ import { NumberField } from '../../../components/forms/NumberField';
 import { TextField } from '../../../components/forms/TextField';
 import { Text } from '../../../components/Text';
 import { MAX_LAB_DECIMALS } from '../../../domain/labs/lab';
+import { getInlineUnit } from './inlineUnit';
 import type { TestValues } from './testSchema';
 
 interface TestFieldsProps {
@@ -15,6 +16,7 @@ interface TestFieldsProps {
 export function LimitFields({ control }: TestFieldsProps): ReactElement {
   const { t } = useTranslation();
   const unit = useWatch({ control, name: 'unit' });
+  const inlineUnit = getInlineUnit(unit);
   return (
     <>
       {(['low', 'high'] as const).map((name) => (
@@ -23,7 +25,8 @@ export function LimitFields({ control }: TestFieldsProps): ReactElement {
           control={control}
           name={name}
           label={t(`labs.testForm.${name}`)}
-          hint={unit}
+          unit={inlineUnit}
+          hint={inlineUnit === undefined ? unit : undefined}
           decimals={MAX_LAB_DECIMALS}
         />
       ))}
