@@ -20,7 +20,7 @@ const DAILY_SAMPLES: Sample[] = [
     onHand: 270,
     refillAt: 42,
   },
-  { name: 'Amlodipine', dose: 5, times: ['08:00'], onHand: 17, refillAt: 7 },
+  { name: 'Amlodipine', dose: 5, times: ['08:00'], onHand: 15, refillAt: 7 },
   { name: 'Metoprolol', dose: 25, perDose: 0.5, times: ['08:00', '21:00'], onHand: 45, refillAt: 7 },
   { name: 'Renal vitamin', form: 'capsule', times: ['21:00'], onHand: 90, refillAt: 10 },
 ];
@@ -54,13 +54,13 @@ function seedDoseEvents(
       const scheduledMs = Date.parse(dose.scheduledAt);
       const roll = isHeavyUse ? 40 : pickNumber(1, 40);
       const isPending = now.getTime() < scheduledMs + MISSED_AFTER_MS;
-      if (isPending || roll === 1) continue;
+      if (isPending || roll <= 2) continue;
       const actedAt = new Date(scheduledMs + pickNumber(1, 20) * MINUTE_MS).toISOString();
       saveRecord('doseEvent', {
         ...dose,
         medId: medication.id,
         actedAt,
-        status: roll === 2 ? 'skipped' : 'taken',
+        status: roll === 3 ? 'skipped' : 'taken',
       });
     }
   }

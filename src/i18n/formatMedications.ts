@@ -1,6 +1,5 @@
 import { COUNTED_STATUSES, type DoseCounts } from '../domain/medications/dose';
 import {
-  EVERY_WEEKDAY,
   isAsNeeded,
   STRENGTH_DECIMALS,
   type DosageForm,
@@ -9,9 +8,10 @@ import {
   type Strength,
 } from '../domain/medications/medication';
 import type { Stock } from '../domain/medications/stock';
-import { formatClockTime, formatWeekday } from '../lib/formatDates';
+import { formatClockTime } from '../lib/formatDates';
 import { formatNumber } from '../lib/formatNumbers';
 import { t } from '.';
+import { formatWeekdays } from './format';
 
 const FRACTION_GLYPHS: Partial<Record<number, string>> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 
@@ -50,10 +50,10 @@ export function formatAmountAndNote({ form, note, perDose }: Medication, quantit
 /** "Every day", "Mon, Wed, Fri", "Every 2 weeks on Tue" or "As needed" */
 export function formatScheduleDays(schedule: Schedule): string {
   if (isAsNeeded(schedule)) return t('medications.schedule.asNeeded');
-  const days = schedule.days.map((weekday) => formatWeekday(weekday, 'shortWeekday')).join(', ');
+  const days = formatWeekdays(schedule.days);
   if (schedule.interval)
     return t('medications.schedule.everyWeeks', { weeks: schedule.interval.weeks, days });
-  return schedule.days.length === EVERY_WEEKDAY.length ? t('medications.schedule.everyDay') : days;
+  return days;
 }
 
 export function formatScheduleTimes({ times }: Schedule): string {

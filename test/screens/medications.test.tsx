@@ -77,6 +77,20 @@ describe('Today', () => {
     expect(readStock()?.pillsLeft).toBe(34);
   });
 
+  it('asks for one recount at a time after a lapse', async () => {
+    const { runtime, setTime } = setUpMedication({ onHand: 20 });
+    addTestMedication(runtime, { name: 'Sevelamer', onHand: 90 });
+    const startedAt = '2027-01-13T00:00:00.000Z';
+    runtime.records.save('lapsedPeriod', { id: startedAt, startedAt, endedAt: '2027-01-15T00:00:00.000Z' });
+    setTime('07:00', '2027-01-15');
+    await renderApp({ runtime, link: '/meds' });
+    expect(screen.queryByText('Recount Sevelamer')).not.toBeOnTheScreen();
+    await pressControl('Recount, Amlodipine');
+    await typeText('Pills on hand', '17½');
+    await pressControl('Save');
+    expect(screen.getByText('Recount Sevelamer')).toBeOnTheScreen();
+  });
+
   it('logs nothing while lapsed', async () => {
     const { runtime, setTime, listDay } = setUpMedication();
     setTime('08:00');
@@ -138,6 +152,13 @@ describe('a medication', () => {
     await pressControl('Undo');
     expect(screen.getByRole('button', { name: /^Amlodipine 5 mg, Every day/ })).toBeOnTheScreen();
   });
+});
+
+it('lists dose reminders in the app while notifications are denied', async () => {
+  const { runtime } = setUpMedication();
+  runtime.ports.notifications.permission = 'denied';
+  await renderApp({ runtime, link: '/reminders' });
+  expect(screen.getAllByText('Amlodipine 5 mg')[0]).toBeOnTheScreen();
 });
 
 it('shows history by medication', async () => {

@@ -9,7 +9,7 @@ import {
   type RegimenVersion,
 } from './medication';
 
-export type VersionedRegimen = RegimenVersion & Pick<Medication, 'earlierVersions'>;
+type VersionedRegimen = RegimenVersion & Pick<Medication, 'earlierVersions'>;
 
 /** Oldest first. */
 export function listVersions(medication: VersionedRegimen): RegimenVersion[] {
@@ -17,7 +17,7 @@ export function listVersions(medication: VersionedRegimen): RegimenVersion[] {
 }
 
 /** Returns the version that governs the doses right after `now`. */
-export function getCurrentVersion(medication: VersionedRegimen, now: Date): RegimenVersion {
+function getCurrentVersion(medication: VersionedRegimen, now: Date): RegimenVersion {
   const minute = toLocalDateTime(now);
   return listVersions(medication).findLast(({ appliesAfter }) => appliesAfter <= minute) ?? medication;
 }

@@ -19,7 +19,6 @@ export const medications = {
   },
   schedule: {
     asNeeded: 'As needed',
-    everyDay: 'Every day',
     everyWeeks: 'Every {{weeks}} weeks on {{days}}',
     daysAndTimes: '{{days}} at {{times}}',
   },
@@ -87,6 +86,7 @@ export const medications = {
     refill: 'Refill',
     recount: 'Recount',
     recountTitle: 'Recount {{name}}',
+    recountSeveral: 'Doses were not counted while logging was paused. {{count}} more after this.',
     recountMessage: 'Doses were not counted while logging was paused.',
     added: 'Pills added',
     refillHint: '{{amount}} left now',

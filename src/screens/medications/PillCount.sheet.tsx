@@ -20,7 +20,7 @@ import { saveRecord } from '../../services/records.service';
 import { createPillCountInput, PILL_DECIMALS } from './form/pillCountInput';
 
 /** A refill adds the typed amount to what is left. A recount replaces it. */
-type CountMode = 'refill' | 'recount';
+export type CountMode = 'refill' | 'recount';
 
 function PillCountForm({ medication, mode }: { medication: Medication; mode: CountMode }): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import type { Runtime } from '../runtime';
 import { findDose } from './dose.service';
 
 /** What Undo needs to reverse one write. */
-export interface DoseChange {
+interface DoseChange {
   id: string;
   previous: DoseEvent | undefined;
 }

@@ -7,13 +7,14 @@ import { useNavigator } from '../../../contexts/navigator';
 import { isCorrection, type Dose } from '../../../domain/medications/dose';
 import { formatAmountAndNote, formatMedicationName, formatQuantity } from '../../../i18n/formatMedications';
 import { formatTime } from '../../../lib/formatDates';
-import { FORM_ICONS, STATUS_APPEARANCES } from '../doseAppearance';
+import { useFormIcon, STATUS_APPEARANCES } from '../doseAppearance';
 
 /** Opens the sheet that logs or corrects the dose. `title` replaces the medication's name. */
 export function DoseRow({ dose, title }: { dose: Dose; title?: string }): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { medication, status, quantity, scheduledAt, actedAt } = dose;
+  const icon = useFormIcon(medication.form);
   const isPending = status === 'pending';
   const amount = isPending
     ? formatAmountAndNote(medication, quantity)
@@ -23,7 +24,7 @@ export function DoseRow({ dose, title }: { dose: Dose; title?: string }): ReactE
 
   return (
     <Row
-      icon={FORM_ICONS[medication.form]}
+      icon={icon}
       tone="meds"
       title={title ?? formatMedicationName(medication, dose)}
       subtitle={hasTakenTime ? t('medications.dose.takenAt', { amount, time: formatTime(actedAt) }) : amount}

@@ -14,7 +14,7 @@ import { formatAmountAndNote, formatMedicationName } from '../../../i18n/formatM
 import { formatTime } from '../../../lib/formatDates';
 import type { SnoozableDose } from '../../../services/medications/doseDay.service';
 import { snoozeDoses } from '../../../services/medications/snooze.service';
-import { FORM_ICONS } from '../doseAppearance';
+import { useFormIcon } from '../doseAppearance';
 
 export function DueDose({ dose }: { dose: SnoozableDose }): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +22,7 @@ export function DueDose({ dose }: { dose: SnoozableDose }): ReactElement {
   const logDoses = useLogDoses();
   const runWrite = useWrite();
   const { medication, snoozedUntil } = dose;
+  const icon = useFormIcon(medication.form);
 
   function getButtonProps(action: 'taken' | 'skip' | 'snooze'): Omit<ButtonProps, 'onPress'> {
     const label = t(`medications.dose.${action}`);
@@ -43,7 +44,7 @@ export function DueDose({ dose }: { dose: SnoozableDose }): ReactElement {
   return (
     <View>
       <Row
-        icon={FORM_ICONS[medication.form]}
+        icon={icon}
         tone="meds"
         title={formatMedicationName(medication, dose)}
         subtitle={formatAmountAndNote(medication, dose.quantity)}

@@ -18,7 +18,7 @@ import {
   listMedicationsWithStock,
   type MedicationWithStock,
 } from '../../../services/medications/stock.service';
-import { FORM_ICONS } from '../doseAppearance';
+import { useFormIcon } from '../doseAppearance';
 import { MedicationScreen } from '../Medication.screen';
 import { useMedicationActions } from '../useMedicationActions';
 import type { MedsViewProps } from './view';
@@ -31,11 +31,12 @@ function MedicationRow({
 }: MedicationWithStock & DetailSelection): ReactElement {
   const { t } = useTranslation();
   const { deleteMedication } = useMedicationActions();
+  const icon = useFormIcon(medication.form);
   const shownStock = medication.active ? stock : undefined;
   const lowLabel = shownStock?.isLow ? t('medications.stock.lowShort') : undefined;
   return (
     <DeletableRow
-      icon={FORM_ICONS[medication.form]}
+      icon={icon}
       tone={medication.active ? 'meds' : 'muted'}
       title={formatMedicationName(medication)}
       subtitle={[formatSchedule(medication), shownStock && formatStock(shownStock)]

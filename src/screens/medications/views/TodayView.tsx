@@ -18,8 +18,8 @@ import { getNextDose } from '../../../services/medications/dose.service';
 import type { DoseGroup } from '../../../services/medications/doseDay.service';
 import { listMedicationsWithStock } from '../../../services/medications/stock.service';
 import { DoseGroups } from '../components/DoseGroups';
-import { StockBanner } from '../components/StockBanner';
-import { FORM_ICONS } from '../doseAppearance';
+import { StockBanners } from '../components/StockBanners';
+import { useFormIcon } from '../doseAppearance';
 import { useMedicationActions } from '../useMedicationActions';
 import type { MedsViewProps } from './view';
 
@@ -46,10 +46,11 @@ function NoDosesToday(): ReactElement {
 function AsNeededRow({ medication }: { medication: Medication }): ReactElement {
   const { t } = useTranslation();
   const { logDoseNow } = useMedicationActions();
+  const icon = useFormIcon(medication.form);
   const label = t('medications.dose.logNow');
   return (
     <Row
-      icon={FORM_ICONS[medication.form]}
+      icon={icon}
       tone="meds"
       title={formatMedicationName(medication)}
       subtitle={formatAmountAndNote(medication)}
@@ -81,9 +82,7 @@ export function TodayView({
     <PageLayout {...header}>
       {viewSelector}
       <NotificationBanner />
-      {items.map((item) => (
-        <StockBanner key={item.medication.id} {...item} />
-      ))}
+      <StockBanners items={items} />
       {groups.length === 0 && asNeeded.length === 0 && <NoDosesToday />}
       <DoseGroups groups={groups} date={today} />
       {asNeeded.length > 0 && (
