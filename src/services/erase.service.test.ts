@@ -5,9 +5,8 @@ import { getEntitlement } from './entitlement.service';
 import { eraseAllData } from './erase.service';
 import { addFluidEntry } from './fluid.service';
 import { runAllReconcilers } from './reconcile';
-import { runReconciler } from './reconcile/runReconciler';
 import { connectSync, createRecoveryCode } from './sync/connection.service';
-import { syncReconciler } from './sync/syncReconciler';
+import { syncNow } from './sync/sync.service';
 
 const ACCOUNT = { address: 'https://cloud.example/dav/', username: 'sam', password: 'app-password' };
 
@@ -123,7 +122,7 @@ describe('with sync on', () => {
     const secrets = { account: ACCOUNT, recoveryCode: createRecoveryCode(source) };
     addFluidEntry(source, 250);
     await connectSync(source, secrets);
-    await runReconciler(source, syncReconciler);
+    await syncNow(source);
 
     const runtime = createTestRuntime();
     runtime.ports.remoteStorage.files = source.ports.remoteStorage.files;
@@ -132,7 +131,7 @@ describe('with sync on', () => {
     runtime.ports.remoteStorage.onRequest = async (operation) => {
       if (operation === 'readFile') erasures.push(await eraseAllData(runtime));
     };
-    await runReconciler(runtime, syncReconciler);
+    await syncNow(runtime);
     expect(erasures).toHaveLength(1);
     expect(runtime.records.listReferences()).toEqual([]);
   });
@@ -140,10 +139,10 @@ describe('with sync on', () => {
   it('leaves the files on the server', async () => {
     const runtime = createTestRuntime();
     await connectToServer(runtime);
-    await runReconciler(runtime, syncReconciler);
+    await syncNow(runtime);
     const expectedFiles = new Map(runtime.ports.remoteStorage.files);
     await eraseAllData(runtime);
-    await runAllReconcilers(runtime);
+    await syncNow(runtime);
     expect(runtime.ports.remoteStorage.files).toEqual(expectedFiles);
   });
 });

@@ -13,6 +13,19 @@ export function createSampleRuntime() {
     startedAt: '2026-03-01T00:00:00.000Z',
     endedAt: '2026-03-05T00:00:00.000Z',
   });
+  records.save('transplantEvent', {
+    id: 'transfusion',
+    kind: 'transfusion',
+    date: '2026-12-01',
+    note: 'Two units',
+  });
+  records.save('labResult', {
+    id: 'potassium-result',
+    testId: 'potassium',
+    drawnAt: '2027-01-05',
+    value: 5.8,
+    unit: 'mEq/L',
+  });
   records.save('praEntry', { id: 'zero-pra', date: '2025-01-15', percent: 0, type: 'cPRA' });
   records.save('dialysisSession', {
     id: 'negative-uf',

@@ -8,6 +8,7 @@ export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
 /** Why a file cannot be restored. */
 export type FileProblem =
   | { cause: 'tooLarge' | 'unreadable' | 'incomplete' | 'notAnExport' | 'newerVersion' }
+  | { cause: 'invalidHeader'; field: string }
   | { cause: 'unknownCollection'; collection: string }
   /** `position` counts from 1. `field` is a dotted path, and is empty when the record is not an object. */
   | { cause: 'invalidRecord'; collection: string; position: number; id?: string; field: string };
@@ -18,7 +19,7 @@ export class InvalidFileError extends Error {
   }
 }
 
-/** The members that identify an export of any schema version. */
+/** The members that an export of every schema version has. */
 const headerSchema = z.object({
   schemaVersion: z.int().min(1),
   exportedAt: instantSchema,
@@ -40,15 +41,26 @@ function parseJsonText(text: string): unknown {
   try {
     return JSON.parse(json);
   } catch {
-    const isExportFragment = json === '' || (json.startsWith('{') && json.includes('"exportedAt"'));
+    const isExportFragment = json === '' || json.includes('"exportedAt"');
     throw new InvalidFileError({ cause: isExportFragment ? 'incomplete' : 'notAnExport' });
   }
 }
 
+function parseHeader(content: unknown): z.infer<typeof headerSchema> {
+  const hasMembers =
+    typeof content === 'object' &&
+    content !== null &&
+    Object.keys(headerSchema.shape).every((name) => name in content);
+  if (!hasMembers) throw new InvalidFileError({ cause: 'notAnExport' });
+
+  const result = headerSchema.safeParse(content);
+  if (result.success) return result.data;
+  throw new InvalidFileError({ cause: 'invalidHeader', field: String(result.error.issues[0]?.path[0]) });
+}
+
 /** Throws `InvalidFileError` unless `text` is an export whose `schemaVersion` is at most `maxSchemaVersion`. */
 export function parseExportFile(text: string, maxSchemaVersion: number): ExportFile {
-  const { data: header } = headerSchema.safeParse(parseJsonText(text));
-  if (!header) throw new InvalidFileError({ cause: 'notAnExport' });
+  const header = parseHeader(parseJsonText(text));
   if (header.schemaVersion > maxSchemaVersion) throw new InvalidFileError({ cause: 'newerVersion' });
 
   const { data: collections } = collectionsSchema.safeParse(header.records);

@@ -76,6 +76,10 @@ export const backup = {
       title: 'This file is from a newer Renday',
       message: 'Update Renday, then choose it again.',
     },
+    invalidHeader: {
+      title: 'This file was changed or damaged',
+      message: 'Its “{{field}}” is not valid. Use an unedited export.',
+    },
     unknownCollection: {
       title: 'This file has records that Renday does not know',
       message: 'They are listed under “{{collection}}”. Update Renday, then choose it again.',

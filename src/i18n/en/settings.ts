@@ -96,7 +96,6 @@ export const settings = {
     title: 'Licenses',
     content: 'Typeface and content',
     libraries: 'Open-source libraries',
-    loinc: 'Lab test codes',
     usedUnder: 'Renday uses {{name}} under the {{license}} license.',
   },
   erase: {
@@ -136,6 +135,6 @@ export const settings = {
     emergency: 'For chest pain or severe breathlessness, call emergency services right away.',
     recordsTitle: 'Your records live on this phone',
     records:
-      'Renday sends them nowhere on its own. Your phone’s backup, if you use one, and phone-to-phone transfer carry them to a new phone. On Android, cloud backup does so only when it is end-to-end encrypted.',
+      'Renday sends them nowhere unless you turn on sync. Your phone’s backup, if you use one, and phone-to-phone transfer carry them to a new phone. On Android, cloud backup does so only when it is end-to-end encrypted.',
   },
 };

@@ -9,7 +9,6 @@ export const setup = {
     trends: { title: 'Trends and reminders', message: 'See your week and know what is next.' },
     privacy: { title: 'Private to you', message: 'No account, no ads, no tracking.' },
     start: 'Get started',
-    returning: 'Already use Renday?',
     joinSync: 'Join sync',
   },
   name: {

@@ -8,6 +8,8 @@ function getProblemMessage(problem: FileProblem): string {
   switch (problem.cause) {
     case 'tooLarge':
       return t('backup.problems.tooLarge.message', { maxSizeMb: MAX_FILE_SIZE_MB });
+    case 'invalidHeader':
+      return t('backup.problems.invalidHeader.message', { field: problem.field });
     case 'unknownCollection':
       return t('backup.problems.unknownCollection.message', {
         collection: problem.collection.slice(0, MAX_QUOTED_LENGTH),

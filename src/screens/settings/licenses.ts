@@ -1,4 +1,5 @@
 import { font, libraries } from '../../assets/licenses/libraries.json';
+import { LOINC_NOTICE } from '../../assets/licenses/loinc';
 
 export interface LicenseEntry {
   name: string;
@@ -6,14 +7,21 @@ export interface LicenseEntry {
   text?: string;
 }
 
-export const CONTENT_LICENSES: readonly LicenseEntry[] = [font];
+export const CONTENT_LICENSES: readonly LicenseEntry[] = [
+  font,
+  { name: 'LOINC', license: 'LOINC License', text: LOINC_NOTICE },
+];
 export const LIBRARY_LICENSES: readonly LicenseEntry[] = libraries;
 
 export function findLicense(name: string): LicenseEntry | undefined {
   return [...CONTENT_LICENSES, ...LIBRARY_LICENSES].find((entry) => entry.name === name);
 }
 
-/** Joins hard-wrapped lines, so that each paragraph wraps at the width of the screen. */
+/** Drops ruled lines and joins hard-wrapped ones, so that each paragraph wraps at the width of the screen. */
 export function splitParagraphs(text: string): string[] {
-  return text.split(/\n\s*\n/).map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
+  return text
+    .replace(/-{4,}/g, '')
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .filter(Boolean);
 }

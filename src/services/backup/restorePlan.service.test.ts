@@ -14,6 +14,7 @@ describe('a file that cannot be restored', () => {
     ['is CSV', 'date,ml\n2027-01-10,150', 'notAnExport'],
     ['is the JSON of another app', '{"schemaVersion":40,"medicines":[]}', 'notAnExport'],
     ['has a collection that is not a list', createExportText({ fluidEntry: DRINK }), 'notAnExport'],
+    ['has an invalid exportedAt', createExportText({}, { exportedAt: 'yesterday' }), 'invalidHeader'],
     ['has a newer schemaVersion', createExportText({ fluidEntry: {} }, { schemaVersion: 2 }), 'newerVersion'],
     ['has records of an unknown collection', createExportText({ meal: [{}] }), 'unknownCollection'],
   ])('is refused when it %s', async (_title, text, cause) => {

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { useIsStacked } from '../../../components/theme';
 import { useNavigator } from '../../../contexts/navigator';
 import { StepFrame } from '../components/StepFrame';
 import { WelcomeIllustration } from '../components/WelcomeIllustration';
@@ -23,34 +24,35 @@ function ReturningPatientActions(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   return (
-    <View className="gap-2">
-      <Text variant="secondary" className="text-center">
-        {t('setup.welcome.returning')}
-      </Text>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="tinted"
-          className="grow"
-          label={t('backup.restore.title')}
-          onPress={() => navigator.open('RestoreData')}
-        />
-        <Button
-          variant="tinted"
-          className="grow"
-          label={t('setup.welcome.joinSync')}
-          onPress={() => navigator.open('SyncJoin')}
-        />
-      </View>
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant="tinted"
+        className="grow"
+        label={t('backup.restore.title')}
+        onPress={() => navigator.open('RestoreData')}
+      />
+      <Button
+        variant="tinted"
+        className="grow"
+        label={t('setup.welcome.joinSync')}
+        onPress={() => navigator.open('SyncJoin')}
+      />
     </View>
   );
 }
 
 export function WelcomeStep({ onContinue }: StepProps): ReactElement {
   const { t } = useTranslation();
+  // With large text, three pinned buttons would cover most of the window.
+  const isStacked = useIsStacked();
+  const footer = (
+    <>
+      <Button size="large" label={t('setup.welcome.start')} onPress={() => onContinue({})} />
+      {!isStacked && <ReturningPatientActions />}
+    </>
+  );
   return (
-    <StepFrame
-      footer={<Button size="large" label={t('setup.welcome.start')} onPress={() => onContinue({})} />}
-    >
+    <StepFrame footer={footer}>
       <View className="grow justify-center gap-5">
         <WelcomeIllustration />
         <View className="gap-1">
@@ -73,7 +75,7 @@ export function WelcomeStep({ onContinue }: StepProps): ReactElement {
           ))}
         </View>
       </View>
-      <ReturningPatientActions />
+      {isStacked && <ReturningPatientActions />}
     </StepFrame>
   );
 }
