@@ -44,7 +44,9 @@ export function RootNavigator(): ReactElement {
   const [{ container, navigator }] = useState(createNavigation);
   const hasProfile = useQuery(isSetupComplete);
   const requestedLink = useQuery(getRequestedLink);
-  const [isReady, setIsReady] = useState(false);
+  const containerKey = hasProfile ? 'tabs' : 'setup';
+  const [readyKey, setReadyKey] = useState<string>();
+  const isReady = readyKey === containerKey;
   const toastOffset = useIsTablet() ? 24 : TAB_BAR_HEIGHT + 16;
 
   useTimeZoneReload();
@@ -57,12 +59,12 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigatorContext value={navigator}>
       <NavigationContainer
-        key={hasProfile ? 'tabs' : 'setup'}
+        key={containerKey}
         ref={container}
         theme={useNavigationTheme()}
         linking={hasProfile ? LINKING : undefined}
         documentTitle={{ formatter: () => t('common.appName') }}
-        onReady={() => setIsReady(true)}
+        onReady={() => setReadyKey(containerKey)}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {hasProfile ? (
