@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { useFormIcon } from '../../../components/medications/useFormIcon';
 import { useLogDoses } from '../../../components/medications/useLogDoses';
 import { Row } from '../../../components/Row';
 import { useNavigator } from '../../../contexts/navigator';
@@ -64,12 +65,13 @@ export function NextDoseRow(): ReactElement {
   const today = useToday();
   const dose = useQuery(getNextDose);
   const isDue = useQuery(isDoseDue, dose?.scheduledAt);
+  const icon = useFormIcon(dose?.medication.form);
   if (!dose) return <NoDoseRow />;
 
   const isLaterDay = dose.date > today;
   return (
     <Row
-      icon={Pill}
+      icon={icon}
       tone="meds"
       title={formatMedicationName(dose.medication, dose)}
       subtitle={

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormIcon } from '../../../components/medications/useFormIcon';
 import { Row } from '../../../components/Row';
 import { StatusPill } from '../../../components/StatusPill';
 import { useNavigator } from '../../../contexts/navigator';
 import { isCorrection, type Dose } from '../../../domain/medications/dose';
 import { formatAmountAndNote, formatMedicationName, formatQuantity } from '../../../i18n/formatMedications';
 import { formatTime } from '../../../lib/formatDates';
-import { useFormIcon, STATUS_APPEARANCES } from '../doseAppearance';
+import { STATUS_APPEARANCES } from '../doseAppearance';
 
 /** Opens the sheet that logs or corrects the dose. `title` replaces the medication's name. */
 export function DoseRow({ dose, title }: { dose: Dose; title?: string }): ReactElement {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../../components/Button';
+import { useFormIcon } from '../../../components/medications/useFormIcon';
 import { useLogDoses } from '../../../components/medications/useLogDoses';
 import { Row } from '../../../components/Row';
 import { StatusPill } from '../../../components/StatusPill';
@@ -14,7 +15,6 @@ import { formatAmountAndNote, formatMedicationName } from '../../../i18n/formatM
 import { formatTime } from '../../../lib/formatDates';
 import type { SnoozableDose } from '../../../services/medications/doseDay.service';
 import { snoozeDoses } from '../../../services/medications/snooze.service';
-import { useFormIcon } from '../doseAppearance';
 
 export function DueDose({ dose }: { dose: SnoozableDose }): ReactElement {
   const { t } = useTranslation();

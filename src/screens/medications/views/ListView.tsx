@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeletableRow } from '../../../components/DeletableRow';
+import { useFormIcon } from '../../../components/medications/useFormIcon';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StatusPill } from '../../../components/StatusPill';
@@ -18,7 +19,6 @@ import {
   listMedicationsWithStock,
   type MedicationWithStock,
 } from '../../../services/medications/stock.service';
-import { useFormIcon } from '../doseAppearance';
 import { MedicationScreen } from '../Medication.screen';
 import { useMedicationActions } from '../useMedicationActions';
 import type { MedsViewProps } from './view';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { useFormIcon } from '../../../components/medications/useFormIcon';
 import { NotificationBanner } from '../../../components/reminders/NotificationBanner';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
@@ -19,7 +20,6 @@ import type { DoseGroup } from '../../../services/medications/doseDay.service';
 import { listMedicationsWithStock } from '../../../services/medications/stock.service';
 import { DoseGroups } from '../components/DoseGroups';
 import { StockBanners } from '../components/StockBanners';
-import { useFormIcon } from '../doseAppearance';
 import { useMedicationActions } from '../useMedicationActions';
 import type { MedsViewProps } from './view';
 
