@@ -1,1 +1,42 @@
-export class FakeCipher {}
+import type { Cipher } from '../../src/ports/Cipher';
+
+const CHECKSUM_LENGTH = 4;
+/** Read once, because each access to a global is slow in Jest's sandbox. */
+const { imul } = Math;
+
+/** FNV-1a. */
+function calculateChecksum(bytes: Uint8Array, seed = 0): number {
+  return bytes.reduce((hash, byte) => imul(hash ^ byte, 16777619) >>> 0, 2166136261 + seed);
+}
+
+function applyKey(bytes: Uint8Array, key: Uint8Array): Uint8Array {
+  return bytes.map((byte, index) => byte ^ (key[index % key.length] ?? 0));
+}
+
+/** Not secure. It rejects a wrong key or damaged data as AES-GCM does, and runs on Hermes, which has no Web Crypto. */
+export class FakeCipher implements Cipher {
+  createRandomBytes(byteCount: number): Uint8Array {
+    return Uint8Array.from({ length: byteCount }, () => Math.random() * 256);
+  }
+
+  async hashText(text: string): Promise<Uint8Array> {
+    const bytes = new TextEncoder().encode(text);
+    return Uint8Array.from({ length: 32 }, (_, index) => calculateChecksum(bytes, index) >>> 16);
+  }
+
+  async encrypt(plaintext: Uint8Array, key: Uint8Array): Promise<Uint8Array> {
+    const bytes = new Uint8Array(CHECKSUM_LENGTH + plaintext.length);
+    new DataView(bytes.buffer).setUint32(0, calculateChecksum(plaintext));
+    bytes.set(plaintext, CHECKSUM_LENGTH);
+    return applyKey(bytes, key);
+  }
+
+  async decrypt(sealed: Uint8Array, key: Uint8Array): Promise<Uint8Array> {
+    const bytes = applyKey(sealed, key);
+    const plaintext = bytes.slice(CHECKSUM_LENGTH);
+    if (new DataView(bytes.buffer).getUint32(0) !== calculateChecksum(plaintext)) {
+      throw new Error('decrypt failed: the checksum of sealed does not match');
+    }
+    return plaintext;
+  }
+}

@@ -32,5 +32,6 @@ export const states: ScreenState[] = [
       await typeText(page, 'Daily limit', '1500');
     },
   },
+  { name: 'setup-sync', prepare: (page) => answerSetup(page, 'sync') },
   { name: 'setup-disclaimer', prepare: (page) => answerSetup(page, 'disclaimer') },
 ];

@@ -21,6 +21,7 @@ const STEP_ANSWERS = {
     await typeText(page, 'Daily limit', '1500');
     await pressControl(page, 'Continue');
   },
+  sync: (page: Page) => pressControl(page, 'Continue'),
   disclaimer: async (page: Page) => {
     await pressControl(page, 'I understand and accept', 'checkbox');
     await pressControl(page, 'Finish setup');

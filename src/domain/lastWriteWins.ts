@@ -10,3 +10,24 @@ export function isNewerVersion(incoming: StoredRecord, current: StoredRecord | u
   if (incoming.deletedAt !== null || current.deletedAt !== null) return current.deletedAt === null;
   return JSON.stringify(incoming) > JSON.stringify(current);
 }
+
+function getCreatedAt(record: StoredRecord | undefined): string | undefined {
+  return record && 'createdAt' in record ? String(record.createdAt) : undefined;
+}
+
+/**
+ * The merge rule of sync and Restore: `isNewerVersion`, except between the profiles of two different setups.
+ * There the earlier `createdAt` wins, so a fresh setup never replaces the profile that came with the history.
+ */
+export function isWinningVersion(
+  collectionName: string,
+  incoming: StoredRecord,
+  current: StoredRecord | undefined,
+): boolean {
+  if (collectionName === 'profile') {
+    const incomingSetup = getCreatedAt(incoming);
+    const currentSetup = getCreatedAt(current);
+    if (incomingSetup && currentSetup && incomingSetup !== currentSetup) return incomingSetup < currentSetup;
+  }
+  return isNewerVersion(incoming, current);
+}

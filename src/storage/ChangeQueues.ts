@@ -36,6 +36,10 @@ export class ChangeQueues {
     });
   }
 
+  isEnabled(consumer: ConsumerName): boolean {
+    return consumer in this.deviceState.get(subscriptionsValue);
+  }
+
   disable(consumer: ConsumerName): void {
     const { [consumer]: _removed, ...subscriptions } = this.deviceState.get(subscriptionsValue);
     this.deviceState.set(subscriptionsValue, subscriptions);

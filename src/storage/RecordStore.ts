@@ -1,16 +1,15 @@
-import { isNewerVersion } from '../domain/lastWriteWins';
-import type { Draft } from '../domain/record';
+import { isWinningVersion } from '../domain/lastWriteWins';
+import type { Draft, StoredRecord } from '../domain/record';
 import type { Clock } from '../ports/Clock';
 import type { KeyValueStore } from '../ports/KeyValueStore';
 import type { RecordReference } from './ChangeQueue';
 import type { ChangeQueues, ConsumerName } from './ChangeQueues';
 import type { ChangeTracker } from './ChangeTracker';
 import { getCollection, type CollectionName, type RecordOf } from './collections';
+import { DeletionMarkers } from './DeletionMarkers';
 import { getPartition, SINGLE_PARTITION, sortRecords } from './partitions';
 import { RecordIndex } from './RecordIndex';
 import { RecordTable } from './RecordTable';
-
-const DEFAULT_UPDATED_AT = new Date(0).toISOString();
 
 export interface RecordQuery {
   /** Selects one group of a collection that defines `getGroup`. */
@@ -29,6 +28,7 @@ type IdentifiedDraft<Name extends CollectionName> = Draft<RecordOf<Name>> & { id
 export class RecordStore {
   private readonly table: RecordTable;
   private readonly index: RecordIndex;
+  private readonly deletionMarkers: DeletionMarkers;
 
   constructor(
     keyValueStore: KeyValueStore,
@@ -37,6 +37,7 @@ export class RecordStore {
     private readonly changeQueues: ChangeQueues,
   ) {
     this.table = new RecordTable(keyValueStore);
+    this.deletionMarkers = new DeletionMarkers(keyValueStore);
     this.index = new RecordIndex(keyValueStore, () => this.listIndexPaths());
   }
 
@@ -60,6 +61,15 @@ export class RecordStore {
   /** Lists every record and tombstone from the record keys, without the index. */
   listReferences(): RecordReference[] {
     return this.table.listReferences();
+  }
+
+  /** Like `getVersionUncached`, but also returns the marker of a deletion that has no tombstone. */
+  getVersionOrMarker(name: CollectionName, id: string): StoredRecord | undefined {
+    return this.table.readUncached(name, id) ?? this.deletionMarkers.read(name, id);
+  }
+
+  listMarkerReferences(): RecordReference[] {
+    return this.deletionMarkers.listReferences();
   }
 
   countUnreadable(): number {
@@ -121,12 +131,13 @@ export class RecordStore {
   }
 
   /**
-   * Seeds a record that has a fixed id, unless a version of it exists. Its `updatedAt` is the epoch, so an
-   * untouched default loses to any edited copy in a merge.
+   * Seeds a record that has a fixed id, unless a version of it exists. Its `updatedAt` is the epoch, or just
+   * after a purged deletion, so an untouched default loses to any edited copy in a merge.
    */
   saveDefault<Name extends CollectionName>(name: Name, draft: IdentifiedDraft<Name>): void {
     if (this.getVersion(name, draft.id)) return;
-    this.write(name, { ...draft, updatedAt: DEFAULT_UPDATED_AT, deletedAt: null });
+    const updatedAt = new Date(this.getMinimumUpdatedAtMs(name, draft.id)).toISOString();
+    this.write(name, { ...draft, updatedAt, deletedAt: null });
   }
 
   /** Writes a tombstone that keeps the record's fields for `undelete`. */
@@ -142,20 +153,50 @@ export class RecordStore {
     if (tombstone?.deletedAt) this.save(name, tombstone);
   }
 
+  /** Returns whether `record` wins against the stored version by `isWinningVersion`. */
+  canMerge(name: CollectionName, record: StoredRecord): boolean {
+    return isWinningVersion(name, record, this.getVersionOrMarker(name, record.id));
+  }
+
   /**
-   * Stores `record` with its own timestamps if it wins by last-write-wins, and returns whether it did.
+   * Stores `record` with its own timestamps if `canMerge` allows it, and returns whether it did.
    * `record` must be the output of its collection's schema. The queue of `source` is not told of the change.
    */
   merge<Name extends CollectionName>(name: Name, record: RecordOf<Name>, source?: ConsumerName): boolean {
-    const isNewer = isNewerVersion(record, this.table.readUncached(name, record.id));
-    if (isNewer) this.writeValidated(name, record, source);
-    return isNewer;
+    const isWinner = this.canMerge(name, record);
+    if (isWinner) this.replace(name, record, source);
+    return isWinner;
   }
 
-  /** Removes a tombstone for good. */
+  /** Like `merge`, for a deletion that carries only its id and time. */
+  mergeDeletion(name: CollectionName, deletion: StoredRecord, source: ConsumerName): void {
+    if (!this.canMerge(name, deletion)) return;
+    const record = this.table.readUncached(name, deletion.id);
+    const deletedAt = this.clock.getNow().toISOString();
+    if (record) this.replace(name, { ...record, updatedAt: deletion.updatedAt, deletedAt }, source);
+    else this.deletionMarkers.write(name, deletion);
+  }
+
+  /**
+   * Like `merge`, but stores `record` whichever version wins. It writes the record last, so an interruption
+   * neither loses nor doubles it.
+   */
+  replace<Name extends CollectionName>(name: Name, record: RecordOf<Name>, source?: ConsumerName): void {
+    const reference = { name, id: record.id };
+    this.changes.runBatch(() => {
+      this.index.addId(getPartition(name, record), record.id);
+      this.changeQueues.publish(reference, source);
+      if (record.deletedAt !== null) this.changeQueues.get('tombstones').append(reference);
+      this.table.write(name, record);
+      this.changes.markChanged(name);
+    });
+  }
+
+  /** Replaces a tombstone with a deletion marker, which removes the record's fields for good. */
   purge(name: CollectionName, id: string): void {
     const tombstone = this.getVersion(name, id);
     if (!tombstone?.deletedAt) return;
+    this.deletionMarkers.write(name, tombstone);
     this.table.remove(name, id);
     this.index.removeId(getPartition(name, tombstone), id);
   }
@@ -182,32 +223,20 @@ export class RecordStore {
     return records;
   }
 
+  private getMinimumUpdatedAtMs(name: CollectionName, id: string): number {
+    const previous = this.getVersion(name, id) ?? this.deletionMarkers.read(name, id);
+    return previous ? Date.parse(previous.updatedAt) + 1 : 0;
+  }
+
   /** Exceeds the `updatedAt` of the stored version even when the clock is behind it. */
   private getNextUpdatedAt(name: CollectionName, id: string): string {
-    const previous = this.getVersion(name, id);
-    const minimumMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
+    const minimumMs = this.getMinimumUpdatedAtMs(name, id);
     return new Date(Math.max(this.clock.getNow().getTime(), minimumMs)).toISOString();
   }
 
   private write<Name extends CollectionName>(name: Name, fields: unknown): RecordOf<Name> {
     const record = getCollection(name).schema.parse(fields);
-    this.writeValidated(name, record);
+    this.replace(name, record);
     return record;
-  }
-
-  /** Writes the record last, so an interruption neither loses nor doubles it. */
-  private writeValidated<Name extends CollectionName>(
-    name: Name,
-    record: RecordOf<Name>,
-    source?: ConsumerName,
-  ): void {
-    const reference = { name, id: record.id };
-    this.changes.runBatch(() => {
-      this.index.addId(getPartition(name, record), record.id);
-      this.changeQueues.publish(reference, source);
-      if (record.deletedAt !== null) this.changeQueues.get('tombstones').append(reference);
-      this.table.write(name, record);
-      this.changes.markChanged(name);
-    });
   }
 }

@@ -8,6 +8,16 @@ function getRecordKey(name: CollectionName, id: string): string {
   return `record/${name}/${id}`;
 }
 
+/** Lists the keys of the form `<keyPrefix>/<collection>/<id>`. */
+export function listKeyReferences(keyValueStore: KeyValueStore, keyPrefix: string): RecordReference[] {
+  const references: RecordReference[] = [];
+  for (const key of keyValueStore.listKeys()) {
+    const [prefix, name = '', id = ''] = key.split('/');
+    if (prefix === keyPrefix && isCollectionName(name)) references.push({ name, id });
+  }
+  return references;
+}
+
 /** One key per record. A record is parsed and validated on its first read, then cached. */
 export class RecordTable {
   private readonly cache = new Map<string, StoredRecord>();
@@ -51,12 +61,7 @@ export class RecordTable {
   }
 
   listReferences(): RecordReference[] {
-    const references: RecordReference[] = [];
-    for (const key of this.keyValueStore.listKeys()) {
-      const [prefix, name = '', id = ''] = key.split('/');
-      if (prefix === 'record' && isCollectionName(name)) references.push({ name, id });
-    }
-    return references;
+    return listKeyReferences(this.keyValueStore, 'record');
   }
 
   countUnreadable(): number {

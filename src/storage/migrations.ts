@@ -16,6 +16,14 @@ export class NewerSchemaError extends Error {
   }
 }
 
+/** Converts a record that a file holds at schema version `fromVersion` to the current version. */
+export function migrateRecord(collectionName: string, record: unknown, fromVersion: number): unknown {
+  return RECORD_MIGRATIONS.slice(fromVersion - 1).reduce(
+    (migrated, migrate) => migrate(collectionName, migrated),
+    record,
+  );
+}
+
 function migrateRecords(keyValueStore: KeyValueStore, migrate: RecordMigration): void {
   for (const key of keyValueStore.listKeys()) {
     const [prefix, collectionName = ''] = key.split('/');

@@ -37,6 +37,7 @@ describe('answers', () => {
     await pressControl('Continue');
     await typeText('Daily limit', '1000');
     await pressControl('Continue');
+    await pressControl('Continue');
     await acceptDisclaimer();
     expect(findProfile(runtime)).toMatchObject({
       units: 'imperial',
@@ -50,7 +51,7 @@ describe('answers', () => {
     runtime.ports.keyValueStore.remainingWriteCount = 0;
     await acceptDisclaimer();
     expect(screen.getByText(/That was not saved/)).toBeOnTheScreen();
-    expect(screen.getByRole('progressbar', { name: 'Step 5 of 5' })).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Step 6 of 6' })).toBeOnTheScreen();
   });
 });
 

@@ -25,6 +25,7 @@ const STEP_ANSWERS = {
     await typeText('Daily limit', limit);
     await pressControl('Continue');
   },
+  sync: () => pressControl('Continue'),
   disclaimer: acceptDisclaimer,
 };
 

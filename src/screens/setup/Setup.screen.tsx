@@ -5,12 +5,15 @@ import { Keyboard } from 'react-native';
 
 import { useWrite } from '../../contexts/useWrite';
 import { profileSchema } from '../../domain/profile/profile';
+import { requestLink } from '../../services/link.service';
 import { completeSetup } from '../../services/profile.service';
+import type { Runtime } from '../../services/runtime';
 import type { SetupDraft, StepProps } from './step';
 import { DisclaimerStep } from './steps/DisclaimerStep';
 import { FluidLimitStep } from './steps/FluidLimitStep';
 import { ModalityStep } from './steps/ModalityStep';
 import { NameStep } from './steps/NameStep';
+import { SyncStep } from './steps/SyncStep';
 import { UnitsStep } from './steps/UnitsStep';
 import { WelcomeStep } from './steps/WelcomeStep';
 
@@ -21,6 +24,7 @@ const STEPS: readonly { name: string; Step: ComponentType<StepProps> }[] = [
   { name: 'SetupModality', Step: ModalityStep },
   { name: 'SetupUnits', Step: UnitsStep },
   { name: 'SetupFluidLimit', Step: FluidLimitStep },
+  { name: 'SetupSync', Step: SyncStep },
   { name: 'SetupDisclaimer', Step: DisclaimerStep },
 ];
 
@@ -31,6 +35,11 @@ const setupAnswersSchema = profileSchema.pick({
   keepDrinksInMl: true,
   fluidLimitMl: true,
 });
+
+function finishSetup(runtime: Runtime, draft: SetupDraft): void {
+  completeSetup(runtime, setupAnswersSchema.parse(draft));
+  if (draft.storageChoice === 'synced') requestLink(runtime, '/settings/sync');
+}
 
 const Stack = createNativeStackNavigator();
 
@@ -48,10 +57,7 @@ export function SetupScreen(): ReactElement {
     updateDraft(answers);
     const nextStep = STEPS[index + 1];
     if (nextStep) navigation.navigate(nextStep.name);
-    else
-      runWrite({
-        write: (runtime) => completeSetup(runtime, setupAnswersSchema.parse({ ...draft, ...answers })),
-      });
+    else runWrite({ write: (runtime) => finishSetup(runtime, { ...draft, ...answers }) });
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { SetupAnswers } from '../../services/profile.service';
 
 /** The valid answers so far. */
-export type SetupDraft = Partial<SetupAnswers>;
+export type SetupDraft = Partial<SetupAnswers & { storageChoice: 'local' | 'synced' }>;
 
 export interface StepProps {
   draft: SetupDraft;

@@ -1,0 +1,26 @@
+import type { Page } from '@playwright/test';
+
+import { pressControl, typeText } from './preview';
+
+export async function submitSyncAccount(page: Page) {
+  await typeText(page, 'Server address', 'cloud.example.com');
+  await typeText(page, 'User name', 'sam');
+  await page.getByLabel('App password', { exact: true }).fill('app-password');
+  await pressControl(page, 'Test and continue');
+}
+
+/** Starts on the Private sync page. */
+export async function turnOnSync(page: Page) {
+  await pressControl(page, 'Set up sync');
+  await submitSyncAccount(page);
+  await pressControl(page, 'I have saved this code', 'checkbox');
+  await pressControl(page, 'Turn on sync');
+  await page.getByRole('heading', { name: 'Up to date' }).waitFor();
+}
+
+/** Presses a button of the developer panel, which the preview must have been opened with. */
+export async function pressPanelButton(page: Page, sectionName: string | RegExp, name: string) {
+  await pressControl(page, 'Developer panel');
+  await page.getByRole('group', { name: sectionName }).getByRole('button', { name }).click();
+  await pressControl(page, 'Close panel');
+}

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { instantSchema } from '../../domain/record';
+import type { SyncFailureReason } from '../../domain/sync/syncError';
+import { defineDeviceValue } from '../../storage/DeviceState';
+import { parseJson } from '../../storage/parseJson';
+import { defineSessionValue } from '../../storage/SessionState';
+import type { Runtime } from '../runtime';
+
+export const SYNC_SECRETS_KEY = 'syncSecrets';
+
+/** One secret, so that the password can never be paired with another server's address. */
+const syncSecretsSchema = z.object({
+  account: z.object({ address: z.string(), username: z.string(), password: z.string() }),
+  recoveryCode: z.string(),
+});
+
+export type SyncSecrets = z.infer<typeof syncSecretsSchema>;
+
+/** The sync switch: present while sync is on. It holds what Settings shows. */
+export const syncAccountValue = defineDeviceValue(
+  'syncAccount',
+  z.object({ address: z.string(), username: z.string() }).optional(),
+  undefined,
+);
+
+/** Absent when the next run must compare every record. */
+export const syncCursorValue = defineDeviceValue(
+  'syncCursor',
+  z.array(z.string()).readonly().optional(),
+  undefined,
+);
+
+/** False from turning sync on until the first pull is stored. */
+export const hasJoinedValue = defineDeviceValue('syncHasJoined', z.boolean(), false);
+
+/** The app version that could not read a pulled record. Another version pulls everything again. */
+export const skippedByVersionValue = defineDeviceValue(
+  'syncSkippedByVersion',
+  z.string().optional(),
+  undefined,
+);
+
+export const lastSyncValue = defineDeviceValue(
+  'lastSync',
+  z.object({ at: instantSchema, damagedFileCount: z.int() }).optional(),
+  undefined,
+);
+
+export interface SyncFailure {
+  reason: SyncFailureReason;
+  failedAtMs: number;
+  /** The number of consecutive failed runs. */
+  failureCount: number;
+}
+
+export const syncFailureValue = defineSessionValue<SyncFailure | undefined>('syncFailure', undefined);
+
+/** Present while a run is in progress. */
+export const syncControllerValue = defineSessionValue<AbortController | undefined>(
+  'syncController',
+  undefined,
+);
+
+export async function readSyncSecrets({ ports }: Runtime): Promise<SyncSecrets | undefined> {
+  const json = await ports.secretStore.get(SYNC_SECRETS_KEY);
+  return json === undefined ? undefined : parseJson(json, syncSecretsSchema);
+}
