@@ -14,6 +14,7 @@ const TEXT_SIZES = [
 const PREVIEW_CSS = `
   body { -webkit-font-smoothing: antialiased; }
   input:focus, textarea:focus { outline: none; }
+  [aria-checked=false] .switch__thumb { left: 2px !important; right: auto !important; }
   [aria-checked=true] .switch__thumb { left: auto !important; right: 2px !important; }
   /* A browser scrolls a hidden overflow to the focused field while the sheet is still rising. */
   [role=dialog] div[style*='overflow: hidden'] { overflow: clip !important; min-height: 0; }

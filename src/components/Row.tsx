@@ -13,6 +13,8 @@ import { Touchable } from './Touchable';
 export interface RowProps extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   title: string;
   subtitle?: string;
+  /** Replaces the name that is joined from the row's texts. The subtitle then becomes the hint. */
+  accessibleName?: string;
   icon?: IconComponent;
   tone?: Tone;
   /** A control or an avatar before the text, outside the row's press target. */
@@ -35,6 +37,7 @@ const BODY_CLASSES = 'min-h-16 flex-1 flex-row items-center gap-3 py-3';
 export function Row({
   title,
   subtitle,
+  accessibleName,
   icon,
   tone = 'accent',
   leading,
@@ -90,7 +93,8 @@ export function Row({
         {leading}
         {onPress ? (
           <Touchable
-            label={[title, subtitle, spokenValue].filter(Boolean).join(', ')}
+            label={accessibleName ?? [title, subtitle, spokenValue].filter(Boolean).join(', ')}
+            {...(accessibleName !== undefined && { accessibilityHint: subtitle })}
             onPress={onPress}
             requiresWrite={requiresWrite}
             className={bodyClasses}
