@@ -11,7 +11,7 @@ export const states: ScreenState[] = [
   {
     name: 'settings-data',
     ...SETTINGS,
-    prepare: (page) => page.getByRole('button', { name: /^Export data/ }).scrollIntoViewIfNeeded(),
+    prepare: (page) => page.getByRole('button', { name: 'Export data' }).scrollIntoViewIfNeeded(),
   },
   {
     name: 'settings-about',

@@ -46,6 +46,20 @@ describe('eraseAllData', () => {
     expect(getEntitlement(restartRuntime(runtime))).toEqual(expected);
   });
 
+  it('leaves all records or none when any one write fails', async () => {
+    for (let writeCount = 0, hasFailed = true; hasFailed; writeCount += 1) {
+      const runtime = createTestRuntime();
+      addFluidEntry(runtime, 250);
+      runtime.ports.keyValueStore.remainingWriteCount = writeCount;
+      hasFailed = await eraseAllData(runtime).then(
+        () => false,
+        () => true,
+      );
+      runtime.ports.keyValueStore.remainingWriteCount = Infinity;
+      expect([0, 2]).toContain(restartRuntime(runtime).records.listReferences().length);
+    }
+  });
+
   it('cancels the pending reminders', async () => {
     const runtime = createTestRuntime({ scenario: 'pd-manual' });
     await runAllReconcilers(runtime);

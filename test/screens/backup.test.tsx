@@ -8,14 +8,14 @@ const TEXT = createExportText({ profile: [PROFILE], fluidEntry: [DRINK] });
 
 async function exportData(runtime = createTestRuntime()) {
   await renderApp({ runtime, link: '/settings' });
-  await pressControl(/^Export data/);
+  await pressControl('Export data');
   return runtime.ports.fileSharing;
 }
 
 async function chooseFile(text: string, runtime: TestRuntime = createTestRuntime()) {
   runtime.ports.fileSharing.offerFile(text);
   await renderApp({ runtime, link: '/settings' });
-  await pressControl(/^Restore data/);
+  await pressControl('Restore data');
   await pressControl('Choose a file');
   return runtime;
 }
@@ -94,7 +94,7 @@ describe('Restore data', () => {
     const runtime = createTestRuntime({ entitlement: 'lapsed' });
     runtime.records.save('fluidEntry', DRINK);
     await renderApp({ runtime, link: '/settings' });
-    await pressControl(/^Restore data/);
+    await pressControl('Restore data');
     expect(screen.queryByRole('button', { name: 'Choose a file' })).toBeNull();
   });
 });

@@ -18,6 +18,7 @@ export function BackupRows(): ReactElement {
       <Row
         icon={FileDown}
         title={t('backup.export.title')}
+        accessibleName={t('backup.export.title')}
         subtitle={t('backup.export.subtitle')}
         onPress={() => navigator.open('ExportData')}
       />
@@ -25,6 +26,7 @@ export function BackupRows(): ReactElement {
         icon={ArchiveRestore}
         tone="dialysis"
         title={t('backup.restore.title')}
+        accessibleName={t('backup.restore.title')}
         subtitle={t('backup.restore.subtitle')}
         requiresWrite={!isRestoreAllowed}
         onPress={() => navigator.open('RestoreData')}

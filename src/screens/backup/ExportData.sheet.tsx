@@ -31,7 +31,7 @@ function ExportAttempt({ onRetry }: { onRetry(): void }): ReactElement {
 
   const buttonProps = {
     size: 'large',
-    className: 'grow',
+    className: 'max-w-full grow',
     isDisabled: activity !== 'idle' && activity !== 'saved',
   } as const;
   const footer = (

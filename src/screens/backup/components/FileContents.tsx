@@ -29,8 +29,8 @@ export function FileContents({ recordCounts }: Pick<RestorePlan, 'recordCounts'>
   return (
     <View className="gap-2.5 px-1">
       {lines.map(({ key, count }) => (
-        <View key={key} accessible className="flex-row gap-4">
-          <Text tone="muted" className="flex-1">
+        <View key={key} accessible className="flex-row flex-wrap justify-between gap-x-4">
+          <Text tone="muted" className="max-w-full">
             {t(`backup.restore.contents.${key}`)}
           </Text>
           <Text variant="label" className="tabular-nums">
