@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -15,6 +15,10 @@ import { Touchable } from './Touchable';
  */
 export function DeletableRow({ onDelete, ...rowProps }: RowProps & { onDelete(): void }): ReactElement {
   const { t } = useTranslation();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  // A list recycles this row for another record, which must not inherit an open Delete button.
+  useEffect(() => swipeableRef.current?.reset(), [rowProps.title, rowProps.subtitle, rowProps.spokenValue]);
 
   function renderDeleteAction(swipeable: SwipeableMethods): ReactElement {
     return (
@@ -41,6 +45,7 @@ export function DeletableRow({ onDelete, ...rowProps }: RowProps & { onDelete():
 
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
       renderRightActions={(_progress, _translation, swipeable) => renderDeleteAction(swipeable)}
     >

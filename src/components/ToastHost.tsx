@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRuntime } from '../contexts/runtime';
@@ -14,11 +15,12 @@ import { Touchable } from './Touchable';
 const TOAST_DURATION_MS = 3000;
 const ACTIONABLE_TOAST_DURATION_MS = 8000;
 
-/** Shows the current toast `bottomOffset` points above the bottom safe area. */
+/** Shows the current toast `bottomOffset` points above the bottom safe area or the keyboard. */
 export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
   const runtime = useRuntime();
   const toast = useQuery(getToast);
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
   useEffect(() => {
     if (!toast) return;
@@ -32,7 +34,7 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={{ bottom: insets.bottom + bottomOffset, pointerEvents: 'box-none' }}
+      style={{ bottom: Math.max(insets.bottom, keyboardHeight) + bottomOffset, pointerEvents: 'box-none' }}
     >
       <View
         role="status"

@@ -69,10 +69,13 @@ export function useColor(token: ColorToken): string {
 }
 
 const TABLET_MIN_WIDTH = 768;
+/** Excludes a phone in landscape, which is too short for the side rail. */
+const TABLET_MIN_HEIGHT = 500;
 const SINGLE_LINE_MIN_WIDTH = 300;
 
 export function useIsTablet(): boolean {
-  return useWindowDimensions().width >= TABLET_MIN_WIDTH;
+  const { width, height } = useWindowDimensions();
+  return width >= TABLET_MIN_WIDTH && height >= TABLET_MIN_HEIGHT;
 }
 
 /** True when the text is so large for the window that side-by-side content must stack. */

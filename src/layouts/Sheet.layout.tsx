@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { IconButton } from '../components/Button';
 import { TextInputContext } from '../components/forms/InputBox';
 import { Text } from '../components/Text';
 import { useColor } from '../components/theme';
-import { useNavigator } from '../contexts/navigator';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const MAX_WIDTH = 600;
 const HANDLE_HEIGHT = 24;
@@ -37,31 +38,27 @@ export function SheetLayout({
   canDragToClose = true,
 }: SheetLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const navigator = useNavigator();
+  // Bound to this route, so a second tap on Close cannot also close the page below.
+  const { goBack } = useNavigation();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [contentHeight, setContentHeight] = useState(window.height / 2);
+  const { scrollViewRef, contentRef, handleViewportLayout } = useFocusedInputScroll();
   const [footerHeight, setFooterHeight] = useState(0);
 
   const topInset = insets.top + 12;
   const height = Math.min(HANDLE_HEIGHT + contentHeight + footerHeight, window.height - topInset);
-  const sideMargin = Math.max(0, (window.width - MAX_WIDTH) / 2);
+  const sideMargin = Math.max(0, (window.width - insets.left - insets.right - MAX_WIDTH) / 2);
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      onAccessibilityEscape={navigator.goBack}
-      className="flex-1"
-    >
+    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={goBack} className="flex-1">
       <Pressable
         aria-hidden
         focusable={false}
         tabIndex={-1}
         className="absolute inset-0 bg-backdrop"
-        onPress={navigator.goBack}
+        onPress={goBack}
       />
       <BottomSheet
         accessible={false}
@@ -70,7 +67,7 @@ export function SheetLayout({
         snapPoints={[height]}
         enableDynamicSizing={false}
         enablePanDownToClose={canDragToClose}
-        onClose={navigator.goBack}
+        onClose={goBack}
         topInset={topInset}
         keyboardBlurBehavior="restore"
         containerStyle={{ marginHorizontal: sideMargin }}
@@ -78,8 +75,13 @@ export function SheetLayout({
         handleComponent={SheetHandle}
       >
         <TextInputContext value={SHEET_INPUT}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            ref={scrollViewRef}
+            onLayout={handleViewportLayout}
+            keyboardShouldPersistTaps="handled"
+          >
             <View
+              ref={contentRef}
               className="gap-4 px-5 pb-3"
               onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
             >
@@ -90,7 +92,7 @@ export function SheetLayout({
                   </Text>
                   {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
                 </View>
-                <IconButton icon={X} label={t('common.close')} onPress={navigator.goBack} />
+                <IconButton icon={X} label={t('common.close')} onPress={goBack} />
               </View>
               {children}
             </View>

@@ -5,6 +5,8 @@ import {
 } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColor, useIsTablet } from '../components/theme';
 import { ToastHost } from '../components/ToastHost';
@@ -47,6 +49,7 @@ export function RootNavigator(): ReactElement {
   const containerKey = hasProfile ? 'tabs' : 'setup';
   const [readyKey, setReadyKey] = useState<string>();
   const isReady = readyKey === containerKey;
+  const insets = useSafeAreaInsets();
   const toastOffset = useIsTablet() ? 24 : TAB_BAR_HEIGHT + 16;
 
   useTimeZoneReload();
@@ -58,32 +61,34 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigatorContext value={navigator}>
-      <NavigationContainer
-        key={containerKey}
-        ref={container}
-        theme={useNavigationTheme()}
-        linking={hasProfile ? LINKING : undefined}
-        documentTitle={{ formatter: () => t('common.appName') }}
-        onReady={() => setReadyKey(containerKey)}
-      >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {hasProfile ? (
-            <Stack.Screen name="Tabs" component={Tabs} />
-          ) : (
-            <Stack.Screen name="Setup" component={SetupScreen} />
-          )}
-          {OVERLAY_ROUTES.filter(({ isInSetup }) => hasProfile || isInSetup).map(
-            ({ name, Screen, presentation }) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={Screen}
-                options={OVERLAY_OPTIONS[presentation]}
-              />
-            ),
-          )}
-        </Stack.Navigator>
-      </NavigationContainer>
+      <View className="flex-1 bg-background" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+        <NavigationContainer
+          key={containerKey}
+          ref={container}
+          theme={useNavigationTheme()}
+          linking={hasProfile ? LINKING : undefined}
+          documentTitle={{ formatter: () => t('common.appName') }}
+          onReady={() => setReadyKey(containerKey)}
+        >
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {hasProfile ? (
+              <Stack.Screen name="Tabs" component={Tabs} />
+            ) : (
+              <Stack.Screen name="Setup" component={SetupScreen} />
+            )}
+            {OVERLAY_ROUTES.filter(({ isInSetup }) => hasProfile || isInSetup).map(
+              ({ name, Screen, presentation }) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={Screen}
+                  options={OVERLAY_OPTIONS[presentation]}
+                />
+              ),
+            )}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </View>
       <ToastHost bottomOffset={toastOffset} />
     </NavigatorContext>
   );
