@@ -1,6 +1,7 @@
 import { Switch } from 'heroui-native/switch';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useWriteLock } from '../contexts/useWriteLock';
@@ -29,6 +30,7 @@ export function Toggle({
   requiresWrite = false,
   className = 'px-4',
 }: ToggleProps): ReactElement {
+  const { t } = useTranslation();
   const trackColors: [string, string] = [useColor('muted'), useColor('accent')];
   const { isLocked, guardPress } = useWriteLock(requiresWrite);
   const handlePress = guardPress(() => onChange(!isOn));
@@ -48,6 +50,7 @@ export function Toggle({
       {isLocked && <Icon icon={Lock} tone="muted" size={16} />}
       <Switch
         aria-label={label}
+        accessibilityHint={isLocked ? t('common.lapsed.hint') : description}
         isSelected={isOn}
         isDisabled={isDisabled}
         onSelectedChange={handlePress}
