@@ -16,7 +16,7 @@ const PREVIEW_MARGIN = 28;
 /** A page element is shorter than its sheet, because one that fills it can print a blank page after it. */
 const PAGE_HEIGHT_RATIO = 0.985;
 
-export interface ReportContent {
+interface ReportContent {
   title: string;
   patientName: string;
   /** The date or the date range, repeated on each page. */

@@ -1,5 +1,5 @@
 /** Sizes are in points. */
-export const PAPERS = {
+const PAPERS = {
   letter: { name: 'letter', width: 612, height: 792 },
   a4: { name: 'a4', width: 595, height: 842 },
 } as const;
