@@ -1,8 +1,10 @@
+import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../components/Text';
+import { useIsStacked } from '../../../components/theme';
 import { calculateSum } from '../../../lib/collections';
 import { formatNumber } from '../../../lib/formatNumbers';
 import type { RestorePlan } from '../../../services/backup/restorePlan.service';
@@ -22,6 +24,7 @@ const LISTED_COLLECTIONS = [
 
 export function FileContents({ recordCounts }: Pick<RestorePlan, 'recordCounts'>): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const listed = LISTED_COLLECTIONS.map((key) => ({ key, count: recordCounts.get(key) ?? 0 }));
   const otherCount =
     calculateSum([...recordCounts.values()]) - calculateSum(listed.map(({ count }) => count));
@@ -29,8 +32,8 @@ export function FileContents({ recordCounts }: Pick<RestorePlan, 'recordCounts'>
   return (
     <View className="gap-2.5 px-1">
       {lines.map(({ key, count }) => (
-        <View key={key} accessible className="flex-row flex-wrap justify-between gap-x-4">
-          <Text tone="muted" className="max-w-full">
+        <View key={key} accessible className={cn(!isStacked && 'flex-row gap-4')}>
+          <Text tone="muted" className={cn(!isStacked && 'flex-1')}>
             {t(`backup.restore.contents.${key}`)}
           </Text>
           <Text variant="label" className="tabular-nums">
