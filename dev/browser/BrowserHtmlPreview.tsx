@@ -3,7 +3,10 @@ import { View } from 'react-native';
 
 import type { HtmlPreviewProps } from '../../src/ports/HtmlPreview';
 
-/** An iframe ignores the viewport tag, so this scales the document to fit as a phone's web view does. */
+/**
+ * An iframe ignores the viewport tag, so this scales the document to fit as a phone's web view does.
+ * It has no `sandbox`, which stalls axe. The report's Content-Security-Policy blocks scripts.
+ */
 export function BrowserHtmlPreview({ html, label }: HtmlPreviewProps): ReactElement {
   const [size, setSize] = useState<{ width: number; height: number }>();
   const documentWidth = Number(/name="viewport" content="width=(\d+)/.exec(html)?.[1]);
@@ -13,7 +16,6 @@ export function BrowserHtmlPreview({ html, label }: HtmlPreviewProps): ReactElem
         <iframe
           title={label}
           srcDoc={html}
-          sandbox="allow-same-origin"
           style={{
             position: 'absolute',
             border: 0,
