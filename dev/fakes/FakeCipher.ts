@@ -6,7 +6,9 @@ const { imul } = Math;
 
 /** FNV-1a. */
 function calculateChecksum(bytes: Uint8Array, seed = 0): number {
-  return bytes.reduce((hash, byte) => imul(hash ^ byte, 16777619) >>> 0, 2166136261 + seed);
+  let hash = 2166136261 + seed;
+  for (let index = 0; index < bytes.length; index += 1) hash = imul(hash ^ (bytes[index] ?? 0), 16777619);
+  return hash >>> 0;
 }
 
 function applyKey(bytes: Uint8Array, key: Uint8Array): Uint8Array {

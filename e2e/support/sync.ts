@@ -6,7 +6,7 @@ export async function submitSyncAccount(page: Page) {
   await typeText(page, 'Server address', 'cloud.example.com');
   await typeText(page, 'User name', 'sam');
   await page.getByLabel('App password', { exact: true }).fill('app-password');
-  await pressControl(page, 'Test and continue');
+  await pressControl(page, 'Connect');
 }
 
 /** Starts on the Private sync page. */

@@ -48,9 +48,17 @@ export class RecordIndex {
     });
   }
 
-  removeId(partition: string, id: string): void {
-    const remainingIds = this.listEntries(partition).filter((entry) => entry !== id);
-    this.writeEntries(partition, remainingIds);
+  /** Also removes each node that becomes empty, children before parents. */
+  removeEntry(path: string, removedEntry: string): void {
+    const entries = this.listEntries(path).filter((entry) => entry !== removedEntry);
+    if (entries.length > 0) {
+      this.writeEntries(path, entries);
+      return;
+    }
+    this.keyValueStore.remove(INDEX_KEY_PREFIX + path);
+    this.cache.delete(path);
+    const separatorIndex = path.lastIndexOf('/');
+    if (separatorIndex > 0) this.removeEntry(path.slice(0, separatorIndex), path.slice(separatorIndex + 1));
   }
 
   /** Yields the path of each day below `path`. `datePrefix` is the part of the date that `path` ends with. */

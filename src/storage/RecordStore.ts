@@ -76,12 +76,17 @@ export class RecordStore {
     return this.table.countUnreadable();
   }
 
+  /** The values of `getGroup` that have a record or a tombstone. */
+  listGroups(name: CollectionName): readonly string[] {
+    this.changes.markRead(name);
+    return this.index.listEntries(name);
+  }
+
   list<Name extends CollectionName>(name: Name, query: RecordQuery = {}): RecordOf<Name>[] {
     const { limit = Infinity } = query;
     const spansGroups = getCollection(name).getGroup !== undefined && query.group === undefined;
     if (spansGroups) {
-      this.changes.markRead(name);
-      const records = this.index.listEntries(name).flatMap((group) => this.list(name, { ...query, group }));
+      const records = this.listGroups(name).flatMap((group) => this.list(name, { ...query, group }));
       return sortRecords(name, records, query.order).slice(0, limit);
     }
 
@@ -198,7 +203,7 @@ export class RecordStore {
     if (!tombstone?.deletedAt) return;
     this.deletionMarkers.write(name, tombstone);
     this.table.remove(name, id);
-    this.index.removeId(getPartition(name, tombstone), id);
+    this.index.removeEntry(getPartition(name, tombstone), id);
   }
 
   clearCache(): void {

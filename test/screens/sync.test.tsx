@@ -14,7 +14,7 @@ async function submitAccount(address = 'cloud.example.com') {
   await typeText('Server address', address);
   await typeText('User name', 'sam');
   await typeText('App password', 'secret');
-  await pressControl('Test and continue');
+  await pressControl('Connect');
 }
 
 async function submitCode(code: string) {

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../../contexts/runtime';
-import { showToast } from '../../contexts/toast';
 import { useQuery } from '../../contexts/useQuery';
 import { isSetupComplete } from '../../services/profile.service';
 import type { TestedConnection } from '../../services/sync/connection.service';
@@ -19,7 +17,6 @@ type Step =
 
 /** The steps share one route, so that the password never becomes a navigation parameter. */
 export function SyncJoinSheet(): ReactElement {
-  const { t } = useTranslation();
   const runtime = useRuntime();
   const hasProfile = useQuery(isSetupComplete);
   const [step, setStep] = useState<Step>({ name: 'account' });
@@ -30,8 +27,7 @@ export function SyncJoinSheet(): ReactElement {
 
   function handleConnected(): boolean {
     void syncNow(runtime);
-    if (hasProfile) showToast(runtime, { message: t('sync.connection.enabled') });
-    else setStep({ name: 'download' });
+    if (!hasProfile) setStep({ name: 'download' });
     return hasProfile;
   }
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { getFailureReason } from '../../domain/sync/syncError';
 import type { ShownFailure } from './components/FailureBanner';
@@ -14,6 +15,8 @@ export function useSyncAction(): SyncAction {
   const [failure, setFailure] = useState<ShownFailure>();
 
   async function runAction(action: () => Promise<boolean>): Promise<boolean> {
+    // The keyboard would push the failure banner out of view.
+    Keyboard.dismiss();
     setFailure(undefined);
     try {
       return await action();

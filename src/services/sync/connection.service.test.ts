@@ -138,6 +138,14 @@ describe('a backup that is restored onto a second phone', () => {
     expect(getSyncStatus(restored)?.failureReason).toBe('secretsMissing');
   });
 
+  it.each(['device/calendarEventLinks', 'device/healthCursor/weight'])('forgets %s', async (key) => {
+    const phone = await joinDevice(new Map());
+    phone.ports.keyValueStore.set(key, '{}');
+    const restored = restoreBackup(phone);
+    await resolveInstallationId(restored);
+    expect(restored.ports.keyValueStore.get(key)).toBeUndefined();
+  });
+
   it('converges with the first phone while both stay in use', async () => {
     const phone = await joinDevice(new Map());
     saveDrink(phone, 'beforeBackup');

@@ -12,6 +12,7 @@ import {
 import { setEntitlement } from '../../../dev/scenarios/entitlement';
 import { DAY_MS, MINUTE_MS } from '../../lib/dates';
 import { getFluidToday } from '../fluid.service';
+import { listAvailableLabTests, listStoredLabTests, prepareLabTest } from '../labs/labTests.service';
 import { completeSetup, findProfile, updateProfile } from '../profile.service';
 import { listAllReminders } from '../reminders/reminderPlan.service';
 import { purgeTombstones } from '../storage.service';
@@ -171,6 +172,16 @@ describe('joining', () => {
     await syncInOrder(phone, tablet);
     expect(tablet.records.list('checklistItem')).toHaveLength(ids.length);
     expect(tablet.records.get('checklistItem', ids[0]!)?.title).toBe('Edited');
+  });
+
+  it('keeps one copy of a catalog test, with the edit', async () => {
+    const { phone, tablet } = await createSyncedPair();
+    const labTest = listAvailableLabTests(phone)[0]!;
+    phone.records.save('labTest', { ...labTest, name: 'Edited' });
+    advanceClock(tablet, DAY_MS);
+    prepareLabTest(tablet, labTest, labTest.unit);
+    await syncInOrder(tablet, phone, tablet);
+    expect(listStoredLabTests(tablet)).toMatchObject([{ id: labTest.id, name: 'Edited' }]);
   });
 
   it('keeps one listing', async () => {

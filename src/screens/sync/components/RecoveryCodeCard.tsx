@@ -17,7 +17,7 @@ export function RecoveryCodeCard({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
   const { linkOpener } = useRuntime().ports;
   const [copyState, setCopyState] = useState<'copied' | 'failed'>();
-  const columnClass = useIsStacked() ? 'w-1/2' : 'w-1/3';
+  const columnClass = useIsStacked() ? 'min-w-1/2' : 'min-w-[33%]';
   const groups = splitRecoveryCode(code);
 
   function copyCode(): void {
@@ -37,7 +37,7 @@ export function RecoveryCodeCard({ code }: { code: string }): ReactElement {
           className="flex-row flex-wrap gap-y-2"
         >
           {groups.map((group, index) => (
-            <Text key={index} variant="heading" className={`${columnClass} text-center tabular-nums`}>
+            <Text key={index} variant="heading" className={`${columnClass} grow text-center tabular-nums`}>
               {group}
             </Text>
           ))}
