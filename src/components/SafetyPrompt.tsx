@@ -13,7 +13,7 @@ import { useHandOff } from './contacts/useHandOff';
 interface SafetyPromptProps {
   level: 'careTeam' | 'emergency';
   /** One sentence that names what the patient entered. */
-  reason: string;
+  reason?: string;
 }
 
 /** Tells the patient whom to call, with a call button when a care team number is saved. It never blocks saving. */

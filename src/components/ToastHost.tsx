@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The toast's height plus half a button. */
+const COVERED_HEIGHT = 76;
 const TOAST_DURATION_MS = 3000;
 const ACTIONABLE_TOAST_DURATION_MS = 8000;
 
@@ -19,6 +21,7 @@ const ACTIONABLE_TOAST_DURATION_MS = 8000;
 export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElement | null {
   const runtime = useRuntime();
   const toast = useQuery(getToast);
+  const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
@@ -31,10 +34,15 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
   }, [runtime, toast]);
 
   if (!toast) return null;
+
+  // Under the finger, Undo would take the next tap that is meant for the same button.
+  const bottom = Math.max(insets.bottom, keyboardHeight) + bottomOffset;
+  const touchHeight = window.height - bottom - toast.touchY;
+  const coversTouch = touchHeight > 0 && touchHeight < COVERED_HEIGHT * window.fontScale;
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={{ bottom: Math.max(insets.bottom, keyboardHeight) + bottomOffset, pointerEvents: 'box-none' }}
+      style={{ ...(coversTouch ? { top: insets.top + 8 } : { bottom }), pointerEvents: 'box-none' }}
     >
       <View
         role="status"

@@ -7,15 +7,25 @@ export interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-const toastValue = defineSessionValue<Toast | undefined>('toast', undefined);
+interface ShownToast extends Toast {
+  /** The window position of the touch that led to the toast. */
+  touchY: number;
+}
 
-export function getToast(runtime: Runtime): Toast | undefined {
+const toastValue = defineSessionValue<ShownToast | undefined>('toast', undefined);
+const lastTouchYValue = defineSessionValue('lastTouchY', 0);
+
+export function recordTouch(runtime: Runtime, pageY: number): void {
+  runtime.sessionState.set(lastTouchYValue, pageY);
+}
+
+export function getToast(runtime: Runtime): ShownToast | undefined {
   return runtime.sessionState.get(toastValue);
 }
 
 /** Replaces the visible toast. */
 export function showToast(runtime: Runtime, toast: Toast): void {
-  runtime.sessionState.set(toastValue, toast);
+  runtime.sessionState.set(toastValue, { ...toast, touchY: runtime.sessionState.get(lastTouchYValue) });
 }
 
 export function hideToast(runtime: Runtime): void {

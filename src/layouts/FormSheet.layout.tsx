@@ -29,6 +29,8 @@ interface FormSheetLayoutProps<Values extends FieldValues, Output> {
   onDelete?(): boolean;
   /** False for a form that also works while lapsed. */
   requiresWrite?: boolean;
+  /** Pinned above Save, so that it needs no scrolling. It gives way to the keyboard. */
+  notice?: ReactNode;
   children: ReactNode;
 }
 
@@ -42,11 +44,11 @@ function DiscardQuestion({ onKeep, onDiscard }: { onKeep(): void; onDiscard(): v
           size="large"
           variant="tinted"
           tone="danger"
-          className="grow"
+          className="max-w-full grow"
           label={t('forms.discard.confirm')}
           onPress={onDiscard}
         />
-        <Button size="large" className="grow" label={t('forms.discard.keep')} onPress={onKeep} />
+        <Button size="large" className="max-w-full grow" label={t('forms.discard.keep')} onPress={onKeep} />
       </View>
     </View>
   );
@@ -61,6 +63,7 @@ export function FormSheetLayout<Values extends FieldValues, Output>({
   secondarySave,
   onDelete,
   requiresWrite = true,
+  notice,
   children,
   ...sheetProps
 }: FormSheetLayoutProps<Values, Output>): ReactElement {
@@ -101,13 +104,14 @@ export function FormSheetLayout<Values extends FieldValues, Output>({
     />
   ) : (
     <>
+      {!isKeyboardVisible && notice}
       <FieldMessage error={errors.root?.message} />
       <View className="flex-row flex-wrap items-center gap-2">
         {secondarySave && (
           <Button
             size="large"
             variant="neutral"
-            className="grow"
+            className="max-w-full grow"
             requiresWrite={requiresWrite}
             label={secondarySave.label}
             onPress={() => submit(secondarySave.onSave)}
@@ -115,7 +119,7 @@ export function FormSheetLayout<Values extends FieldValues, Output>({
         )}
         <Button
           size="large"
-          className="grow"
+          className="max-w-full grow"
           requiresWrite={requiresWrite}
           isBusy={isSubmitting}
           label={saveLabel ?? t('common.save')}

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -12,6 +12,8 @@ import { IconButton } from '../components/Button';
 import { TextInputContext } from '../components/forms/InputBox';
 import { Text } from '../components/Text';
 import { useColor } from '../components/theme';
+import { useRuntime } from '../contexts/runtime';
+import { hideToast } from '../contexts/toast';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const MAX_WIDTH = 600;
@@ -46,6 +48,10 @@ export function SheetLayout({
   const [contentHeight, setContentHeight] = useState(window.height / 2);
   const { scrollViewRef, contentRef, handleViewportLayout } = useFocusedInputScroll();
   const [footerHeight, setFooterHeight] = useState(0);
+
+  // An earlier toast would cover the last field.
+  const runtime = useRuntime();
+  useEffect(() => hideToast(runtime), [runtime]);
 
   const topInset = insets.top + 12;
   const height = Math.min(HANDLE_HEIGHT + contentHeight + footerHeight, window.height - topInset);

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColor, useIsTablet } from '../components/theme';
@@ -13,6 +13,7 @@ import { ToastHost } from '../components/ToastHost';
 import { NavigatorContext } from '../contexts/navigator';
 import { useRuntime } from '../contexts/runtime';
 import { useTimeZoneReload } from '../contexts/timeZoneReload';
+import { recordTouch } from '../contexts/toast';
 import { useQuery } from '../contexts/useQuery';
 import { SetupScreen } from '../screens/setup/Setup.screen';
 import { clearRequestedLink, getRequestedLink } from '../services/link.service';
@@ -59,9 +60,19 @@ export function RootNavigator(): ReactElement {
     if (hasProfile) navigator.openLink(requestedLink);
   }, [hasProfile, isReady, navigator, requestedLink, runtime]);
 
+  /** Observes the touch without claiming it. */
+  function handleTouchStart({ nativeEvent }: GestureResponderEvent): boolean {
+    recordTouch(runtime, nativeEvent.pageY);
+    return false;
+  }
+
   return (
     <NavigatorContext value={navigator}>
-      <View className="flex-1 bg-background" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+      <View
+        onStartShouldSetResponderCapture={handleTouchStart}
+        className="flex-1 bg-background"
+        style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+      >
         <NavigationContainer
           key={containerKey}
           ref={container}

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../lib/dates';
+import { DAY_MS, type Instant } from '../lib/dates';
 import { COLLECTION_NAMES } from '../storage/collections';
 import type { DeviceValue } from '../storage/DeviceState';
 import { migrateStore } from '../storage/migrations';
@@ -14,12 +14,17 @@ export function countUnreadableRecords(runtime: Runtime): number {
   return runtime.records.countUnreadable();
 }
 
+/** A record deleted at or before this instant can no longer be restored. */
+export function getTombstoneCutoff(runtime: Runtime): Instant {
+  return new Date(getNow(runtime).getTime() - TOMBSTONE_RETENTION_MS).toISOString();
+}
+
 /** Removes tombstones older than 30 days. It waits while sync has changes to push, which may include them. */
 export function purgeTombstones(runtime: Runtime): void {
   const { records, changeQueues } = runtime;
   if (changeQueues.get('sync').getLength() > 0) return;
 
-  const cutoff = new Date(getNow(runtime).getTime() - TOMBSTONE_RETENTION_MS).toISOString();
+  const cutoff = getTombstoneCutoff(runtime);
   const queue = changeQueues.get('tombstones');
   for (const { name, id, sequence } of queue.peek()) {
     const deletedAt = records.getVersion(name, id)?.deletedAt;

@@ -1,5 +1,6 @@
 import { appointmentChangeReconciler } from '../appointments/appointmentChange';
 import { billingReconciler } from '../billing/billingReconciler';
+import { deletedHistoryReconciler } from '../medications/deletedHistory.service';
 import { reminderReconciler } from '../reminders/reminderReconciler';
 import type { Runtime } from '../runtime';
 import { tombstoneReconciler } from '../storage.service';
@@ -16,6 +17,7 @@ import { temporaryFilesReconciler } from '../backup/temporaryFilesReconciler';
 export const RECONCILERS: readonly Reconciler[] = [
   billingReconciler,
   reminderReconciler,
+  deletedHistoryReconciler,
   tombstoneReconciler,
   appointmentChangeReconciler,
   calendarReconciler,
