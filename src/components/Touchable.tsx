@@ -18,6 +18,7 @@ export function Touchable({
   label,
   onPress,
   requiresWrite = false,
+  accessibilityHint,
   className,
   ...props
 }: TouchableProps): ReactElement {
@@ -28,7 +29,7 @@ export function Touchable({
     <Pressable
       role="button"
       aria-label={label}
-      accessibilityHint={isLocked ? t('common.lapsed.hint') : undefined}
+      accessibilityHint={isLocked ? t('common.lapsed.hint') : accessibilityHint}
       className={cn('active:opacity-60', props.disabled && 'opacity-50', className)}
       onPress={() => handlePress()}
       {...props}

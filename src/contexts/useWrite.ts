@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Draft } from '../domain/record';
 import { WriteLockedError } from '../services/entitlement.service';
-import { deleteRecord, undeleteRecord, type CollectionName } from '../services/records.service';
+import {
+  deleteRecord,
+  getRecord,
+  saveRecord,
+  undeleteRecord,
+  type CollectionName,
+  type RecordOf,
+} from '../services/records.service';
 import type { Runtime } from '../services/runtime';
 import { useNavigator } from './navigator';
 import { useRuntime } from './runtime';
@@ -56,6 +64,29 @@ export function useDeleteRecord(): (name: CollectionName, id: string, message: s
     runWrite({
       write: (runtime) => deleteRecord(runtime, name, id),
       undo: (runtime) => undeleteRecord(runtime, name, id),
+      message,
+    });
+}
+
+type SaveWithUndo = <Name extends CollectionName>(
+  name: Name,
+  draft: Draft<RecordOf<Name>>,
+  message: string,
+) => boolean;
+
+/** Creates or replaces one record and shows `message`. Undo restores the replaced version or deletes the new record. */
+export function useSaveRecord(): SaveWithUndo {
+  const runWrite = useWrite();
+  return (name, draft, message) =>
+    runWrite({
+      write: (runtime) => ({
+        previous: getRecord(runtime, name, draft.id),
+        saved: saveRecord(runtime, name, draft),
+      }),
+      undo: (runtime, { previous, saved }) =>
+        previous
+          ? saveRecord(runtime, name, previous as Draft<typeof previous>)
+          : deleteRecord(runtime, name, saved.id),
       message,
     });
 }
