@@ -85,7 +85,7 @@ export function useSaveRecord(): SaveWithUndo {
       }),
       undo: (runtime, { previous, saved }) =>
         previous
-          ? saveRecord(runtime, name, previous as Draft<typeof previous>)
+          ? saveRecord(runtime, name, previous as typeof draft & typeof previous)
           : deleteRecord(runtime, name, saved.id),
       message,
     });
