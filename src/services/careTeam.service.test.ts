@@ -70,6 +70,11 @@ describe('getCoordinator', () => {
     return runtime;
   }
 
+  it('returns the contact with the coordinator role until one is chosen', () => {
+    const runtime = createRuntimeWithContacts(['Max', 'nephrologist'], ['Zoe', 'transplantCoordinator']);
+    expect(getCoordinator(runtime)?.name).toBe('Zoe');
+  });
+
   it('returns undefined after the contact is deleted', () => {
     expect(getCoordinator(createRuntimeWithDeletedCoordinator())).toBeUndefined();
   });

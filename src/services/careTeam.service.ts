@@ -6,7 +6,6 @@ import {
   type CareContact,
 } from '../domain/careTeam/careContact';
 import { createEmailUrl, createPhoneUrl } from '../domain/careTeam/contactLinks';
-import { getRecord } from './records.service';
 import type { Runtime } from './runtime';
 import { getTransplant } from './transplant/listing.service';
 
@@ -17,9 +16,14 @@ export function listCareContacts(runtime: Runtime): CareContact[] {
   return sortContacts(runtime.records.list('careContact'), CARE_ROLES);
 }
 
-/** Returns `undefined` while the contact is deleted. `coordinatorId` stays, so Undo restores the link. */
+/**
+ * Until the patient chooses one, this is the first contact with the coordinator role. It is `undefined` while the
+ * chosen contact is deleted: `coordinatorId` stays, so Undo restores the link.
+ */
 export function getCoordinator(runtime: Runtime): CareContact | undefined {
-  return getRecord(runtime, 'careContact', getTransplant(runtime).coordinatorId);
+  const { coordinatorId } = getTransplant(runtime);
+  if (coordinatorId !== undefined) return runtime.records.get('careContact', coordinatorId);
+  return listCareContacts(runtime).find(({ role }) => role === 'transplantCoordinator');
 }
 
 /** Returns every contact, with the transplant coordinators first. */

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { ChecklistItem } from '../../src/domain/transplant/checklist';
-import { checklistReminderSource } from '../../src/services/transplant/checklist.service';
+import { transplantReminderSource } from '../../src/services/transplant/transplantReminderSource';
 import { createChecklistItem } from '../support/createChecklistItem';
 import { createTestRuntime, type TestRuntimeOptions } from '../support/createTestRuntime';
 import { deleteRow, moveClock, pickDateTime, pressControl, renderApp, typeText } from '../support/renderApp';
@@ -35,6 +35,13 @@ describe('checklist', () => {
     await renderWithItems(LIST_LINK, [{}]);
     await pressControl('Stress test, done', 'checkbox');
     expect(screen.getByText('Done Jan 12')).toBeOnTheScreen();
+  });
+
+  it('keeps the expiry of an item that is unchecked and checked again', async () => {
+    const runtime = await renderWithItems(LIST_LINK, [DUE_SOON]);
+    await pressControl('Stress test, done', 'checkbox');
+    await pressControl('Stress test, done', 'checkbox');
+    expect(runtime.records.get('checklistItem', 'item')?.doneAt).toBe(DUE_SOON.doneAt);
   });
 
   it('asks for notification permission when a completion sets a reminder', async () => {
@@ -83,7 +90,7 @@ describe('checklist item', () => {
     const runtime = createTestRuntime();
     runtime.records.save('checklistItem', createChecklistItem(DUE_SOON));
     const window = { from: new Date('2027-01-12'), to: new Date('2027-03-01') };
-    await renderApp({ runtime, link: checklistReminderSource.listReminders(runtime, window)[0]!.link });
+    await renderApp({ runtime, link: transplantReminderSource.listReminders(runtime, window)[0]!.link });
     expect(screen.getByText('Good until Feb 1')).toBeOnTheScreen();
   });
 

@@ -68,7 +68,7 @@ describe('Tell your coordinator', () => {
     await openForm('Transfusion');
     await pressControl('Save');
     await pressControl('Keep them private');
-    expect(screen.getByText('Due Jan 26')).toBeOnTheScreen();
+    expect(screen.getByText('Send on or after Jan 26')).toBeOnTheScreen();
   });
 
   it('rejects a transfusion with a future date', async () => {

@@ -120,6 +120,18 @@ describe('antibody samples', () => {
     expect(screen.getByText('Was due Jan 5')).toBeOnTheScreen();
   });
 
+  it('settles the sample after a transfusion with no schedule set', async () => {
+    const runtime = createTestRuntime();
+    saveRecord(runtime, 'transplantEvent', {
+      kind: 'transfusion',
+      date: '2026-12-29',
+      hasSampleReminder: true,
+    });
+    await renderApp({ runtime, link: '/transplant/samples' });
+    await pressControl('Mark sent');
+    expect(screen.queryByText('Sample after transfusion')).toBeNull();
+  });
+
   it('lists a sample sent on an earlier date', async () => {
     await renderApp({ link: '/transplant/samples' });
     await pressControl('Add a date sent');

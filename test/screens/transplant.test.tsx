@@ -20,14 +20,14 @@ async function saveNewStatus(name: string) {
   await pressControl('Save');
 }
 
-function renderListing() {
+function renderListing(link = '/transplant/listing') {
   const runtime = createTestRuntime();
   saveListingChange(runtime, {
     status: 'active',
     statusChangedAt: '2025-03-04',
     waitingTimeStart: { basis: 'dialysisStart', date: '2024-06-03' },
   });
-  return renderApp({ runtime, link: '/transplant/listing' });
+  return renderApp({ runtime, link });
 }
 
 describe('Home card', () => {
@@ -64,6 +64,26 @@ describe('overview', () => {
     expect(
       screen.getByLabelText('2 years 7 months. Waiting time, from dialysis start on Jun 3, 2024'),
     ).toBeOnTheScreen();
+  });
+
+  it('does not claim that nothing is due while nothing is tracked', async () => {
+    await renderListing('/transplant');
+    expect(screen.queryByText('Nothing is due')).toBeNull();
+  });
+
+  it('leads to the sample reminder before one is set', async () => {
+    await renderListing('/transplant');
+    await pressControl('Antibody sample, No reminder set');
+    expect(screen.getByRole('button', { name: 'Set a reminder' })).toBeOnTheScreen();
+  });
+
+  it('offers reminder details only after the waiting-time date when the first listing is a hold', async () => {
+    await renderApp({ link: '/transplant/listing' });
+    await saveNewStatus('On hold');
+    expect(screen.queryByText('Keep them private')).toBeNull();
+    await pressControl('Listing date', 'radio');
+    await pressControl('Save');
+    expect(screen.getByText('Keep them private')).toBeOnTheScreen();
   });
 
   it('lifts a hold from its follow-up', async () => {

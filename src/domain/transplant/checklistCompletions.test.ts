@@ -1,5 +1,11 @@
 import { createChecklistItem } from '../../../test/support/createChecklistItem';
-import { addCompletion, correctCompletion, removeCompletion, reopenItem } from './checklistCompletions';
+import {
+  addCompletion,
+  checkItem,
+  correctCompletion,
+  removeCompletion,
+  uncheckItem,
+} from './checklistCompletions';
 
 const TODAY = '2027-01-12';
 const renewed = createChecklistItem({
@@ -72,20 +78,42 @@ describe('removeCompletion', () => {
   });
 });
 
-describe('reopenItem', () => {
+describe('uncheckItem', () => {
   it('moves doneAt to the history', () => {
-    expect(reopenItem(renewed, TODAY)).toMatchObject({
+    expect(uncheckItem(renewed, TODAY)).toMatchObject({
       done: false,
       earlierDates: ['2026-06-01', '2025-06-01'],
     });
   });
 
   it('discards a completion dated today', () => {
-    expect(reopenItem(createChecklistItem({ doneAt: TODAY }), TODAY)).toEqual(createChecklistItem());
+    expect(uncheckItem(createChecklistItem({ doneAt: TODAY }), TODAY)).toEqual(createChecklistItem());
   });
 
   it('returns an item that was renewed today to its expired date', () => {
     const expired = createChecklistItem({ doneAt: '2025-06-01', validityMonths: 12 });
-    expect(reopenItem(addCompletion(expired, TODAY), TODAY)).toEqual(expired);
+    expect(uncheckItem(addCompletion(expired, TODAY), TODAY)).toEqual(expired);
+  });
+});
+
+describe('checkItem', () => {
+  it('completes a new item today', () => {
+    expect(checkItem(createChecklistItem(), TODAY).doneAt).toBe(TODAY);
+  });
+
+  it('restores the dates of an item that was unchecked', () => {
+    expect(checkItem(uncheckItem(renewed, TODAY), TODAY)).toMatchObject({
+      doneAt: renewed.doneAt,
+      earlierDates: renewed.earlierDates,
+    });
+  });
+
+  it('renews an expired item today', () => {
+    const expired = createChecklistItem({ doneAt: '2025-06-01', validityMonths: 12 });
+    expect(checkItem(expired, TODAY).doneAt).toBe(TODAY);
+  });
+
+  it('completes an unchecked item today once its booked date has arrived', () => {
+    expect(checkItem(uncheckItem({ ...renewed, bookedOn: TODAY }, TODAY), TODAY).doneAt).toBe(TODAY);
   });
 });

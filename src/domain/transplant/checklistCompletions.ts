@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../../lib/dates';
-import { evaluateItem, type ChecklistItem } from './checklist';
+import { evaluateItem, isCurrent, type ChecklistItem } from './checklist';
 
 /** Returns every date on which `item` was done, newest first. */
 export function listCompletionDates({ doneAt, earlierDates }: ChecklistItem): CalendarDate[] {
@@ -52,7 +52,7 @@ export function removeCompletion(item: ChecklistItem, removedDate: CalendarDate)
  * Unchecks `item`. A completion dated `today` is discarded as a mistaken tap, so an expired item returns to
  * expired. Any other completion stays in the history.
  */
-export function reopenItem(item: ChecklistItem, today: CalendarDate): ChecklistItem {
+export function uncheckItem(item: ChecklistItem, today: CalendarDate): ChecklistItem {
   const reverted = removeCompletion(item, today);
   if (evaluateItem(reverted, today).status === 'expired') return reverted;
   return {
@@ -62,4 +62,15 @@ export function reopenItem(item: ChecklistItem, today: CalendarDate): ChecklistI
     earlierDates: listCompletionDates(reverted),
     centerHasResult: false,
   };
+}
+
+/**
+ * Checks `item`. An unchecked item whose last completion is still valid gets that date back, so that two taps
+ * do not extend its validity. Any other item, and one whose booked date has arrived, is completed `today`.
+ */
+export function checkItem(item: ChecklistItem, today: CalendarDate): ChecklistItem {
+  const restored = setCompletionDates(item, listCompletionDates(item));
+  const isBookingReached = item.bookedOn !== undefined && item.bookedOn <= today;
+  const canRestore = !isBookingReached && isCurrent(evaluateItem(restored, today).status);
+  return canRestore ? restored : addCompletion(item, today);
 }

@@ -37,8 +37,7 @@ export function getSampleDueDate(transfusionDate: CalendarDate): CalendarDate {
 }
 
 /** A sample sent before the due date does not count, because antibodies take that long to form. */
-export function isSamplePending(event: TransplantEvent, sampleDates: readonly CalendarDate[]): boolean {
+export function isSamplePending(event: TransplantEvent, lastSentOn: CalendarDate | undefined): boolean {
   if (event.kind !== 'transfusion' || !event.hasSampleReminder) return false;
-  const dueDate = getSampleDueDate(event.date);
-  return sampleDates.every((sampleDate) => sampleDate < dueDate);
+  return lastSentOn === undefined || lastSentOn < getSampleDueDate(event.date);
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { compareStrings } from '../../lib/collections';
-import { countDaysBetween, type CalendarDate } from '../../lib/dates';
+import type { CalendarDate } from '../../lib/dates';
 import { calendarDateSchema, noteSchema, recordSchema } from '../record';
+import { isDue } from './dueDate';
 
 export const LISTING_STATUSES = [
   'notStarted',
@@ -15,8 +16,6 @@ export const LISTING_STATUSES = [
 export type ListingStatus = (typeof LISTING_STATUSES)[number];
 
 export const WAITING_TIME_BASES = ['dialysisStart', 'listingDate', 'centerConfirmed'] as const;
-
-const FOLLOW_UP_NOTICE_DAYS = 7;
 
 const holdSchema = z.object({
   reason: noteSchema.optional(),
@@ -61,7 +60,7 @@ export function sortListingChanges(changes: readonly ListingChange[]): ListingCh
 
 /** A hold with no follow-up date is always due, so that it cannot be forgotten. */
 export function isFollowUpDue(hold: Hold | undefined, today: CalendarDate): boolean {
-  return hold?.followUpOn === undefined || countDaysBetween(today, hold.followUpOn) <= FOLLOW_UP_NOTICE_DAYS;
+  return hold?.followUpOn === undefined || isDue(hold.followUpOn, today);
 }
 
 const NEXT_STATUSES: Record<ListingStatus, ListingStatus> = {

@@ -5,15 +5,13 @@ import { calendarDateSchema, recordSchema } from '../record';
 
 export const SAMPLE_SCHEDULE_ID = 'sampleSchedule';
 export const SAMPLE_INTERVALS_MONTHS = [1, 3] as const;
-/** A sample needs attention from this many days before it is due. */
-export const SAMPLE_DUE_SOON_DAYS = 7;
 
 /** A blood sample that was sent to the transplant center. */
 export const antibodySampleSchema = recordSchema.extend({ sentOn: calendarDateSchema });
 
 export const sampleScheduleSchema = recordSchema.extend({
   intervalMonths: z.literal(SAMPLE_INTERVALS_MONTHS),
-  /** The due date that the patient chose. It holds until a sample is sent on or after `startsOn`. */
+  /** The due date that the patient chose. It holds until a sample is sent on or after it or `startsOn`. */
   firstDueOn: calendarDateSchema,
   startsOn: calendarDateSchema,
 });
@@ -36,8 +34,8 @@ export function calculateDueDate(
   }: Pick<SampleSchedule, 'intervalMonths' | 'firstDueOn' | 'startsOn'>,
   lastSentOn: CalendarDate | undefined,
 ): CalendarDate {
-  const hasSampleSinceStart = lastSentOn !== undefined && lastSentOn >= startsOn;
-  return hasSampleSinceStart ? addCalendarMonths(lastSentOn, intervalMonths) : firstDueOn;
+  const isFirstSampleSent = lastSentOn !== undefined && (lastSentOn >= startsOn || lastSentOn >= firstDueOn);
+  return isFirstSampleSent ? addCalendarMonths(lastSentOn, intervalMonths) : firstDueOn;
 }
 
 /** Returns `dueOn` and its repeats up to `lastDate`, so that reminders continue when no sample is marked sent. */

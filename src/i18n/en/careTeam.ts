@@ -100,8 +100,7 @@ export const careTeam = {
     },
     sample: {
       title: 'Sample after transfusion',
-      due: 'Due {{date}}',
-      overdue: 'Was due {{date}}',
+      notBefore: 'Send on or after {{date}}',
       reminderTitle: 'New antibody sample due',
       reminderBody: 'It has been {{days}} days since your transfusion. Ask your center about a new sample.',
     },

@@ -190,8 +190,10 @@ export const checklist = {
   reminder: {
     dueSoon: 'It is good until {{date}}. There is time to book the next one.',
     expired: 'It was good until {{date}}. Ask your coordinator about repeating it.',
-    privateTitle: 'Checklist reminder',
-    privateBody: 'An item on your checklist needs attention.',
+    groupTitle: {
+      dueSoon: '{{itemCount}} checklist items are due soon',
+      expired: '{{itemCount}} checklist items expired',
+    },
   },
   detail: {
     notDone: 'Not done yet',

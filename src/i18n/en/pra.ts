@@ -33,13 +33,8 @@ export const pra = {
     markSent: 'Mark sent',
     sent: 'Sent',
     markedSent: 'Sample marked as sent',
-    dueToday: 'Due today',
-    dueTomorrow: 'Due tomorrow',
-    dueInDays: 'Due in {{dayCount}} days',
-    dueOn: 'Next due {{date}}',
-    overdue: 'Was due {{date}}',
     lastSent: 'Last sent {{date}}',
-    notSetUp: 'Reminder and dates sent',
+    notSetUp: 'No reminder set',
     setReminder: 'Set a reminder',
     saved: 'Sample date saved',
     deleted: 'Sample date deleted',
@@ -66,8 +61,6 @@ export const pra = {
     reminder: {
       title: 'Antibody sample due',
       body: 'Send your blood sample to your transplant center, then mark it sent.',
-      privateTitle: 'Renday reminder',
-      privateBody: 'Something is due today. Open Renday to see it.',
     },
   },
 };

@@ -1,6 +1,13 @@
 export const transplant = {
   title: 'Transplant',
   since: 'since {{date}}',
+  due: {
+    today: 'Due today',
+    tomorrow: 'Due tomorrow',
+    inDays: 'Due in {{dayCount}} days',
+    onDate: 'Next due {{date}}',
+    overdue: 'Was due {{date}}',
+  },
   status: {
     notStarted: {
       name: 'Not started',
@@ -83,8 +90,6 @@ export const transplant = {
     followUpOn: 'Follow-up reminder',
     followUpTooEarly: 'Follow-up reminder can’t be before the hold began.',
     followUp: 'Follow up on the hold',
-    followUpDue: 'Due {{date}}',
-    followUpOverdue: 'Was due {{date}}',
     noFollowUp: 'No reminder set',
     advice: 'A hold lasts until the center lifts it. Ask what they still need from you.',
     lifted: 'The hold was lifted',
@@ -92,11 +97,7 @@ export const transplant = {
     postponed: 'Reminder set for {{date}}',
     edit: 'Edit hold',
     ended: 'You are not on hold',
-    reminder: {
-      detailedBody: 'Ask your transplant center whether the hold can be lifted.',
-      privateTitle: 'Time to follow up',
-      privateBody: 'Open Renday to see what is due.',
-    },
+    reminderBody: 'Ask your transplant center whether the hold can be lifted.',
   },
   center: {
     title: 'Transplant center',
@@ -183,8 +184,19 @@ export const transplant = {
     pra: 'PRA',
     lastDialysis: 'Last dialysis',
     recentEvents: 'Recent events',
-    noEvents: 'None recorded',
+    none: 'None recorded',
     event: '{{name}}, {{date}}',
+    weight: 'Weight',
+    weightOnDate: '{{weight}}, {{date}}',
+    weightToday: '{{weight}}, today',
+    medications: {
+      title: 'Medications',
+      count_one: '{{count}} medication',
+      count_other: '{{count}} medications',
+      namesAndMore: '{{names}} and {{count}} more',
+      show: 'Show the list',
+      hide: 'Hide the list',
+    },
     editMedical: 'Edit blood type and allergies',
     advice:
       'The call may come from a number you don’t know. Ask whether to stop eating and drinking, and which medicines to take.',

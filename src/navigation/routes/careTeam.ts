@@ -2,9 +2,6 @@ import { CareContactScreen } from '../../screens/careTeam/CareContact.screen';
 import { CareContactFormSheet } from '../../screens/careTeam/CareContactForm.sheet';
 import { CareTeamScreen } from '../../screens/careTeam/CareTeam.screen';
 import { HandOffFailedSheet } from '../../screens/careTeam/HandOffFailed.sheet';
-import { CoordinatorPickerSheet } from '../../screens/transplant/coordinator/CoordinatorPicker.sheet';
-import { TransplantEventSheet } from '../../screens/transplant/events/TransplantEvent.sheet';
-import { TransplantEventsScreen } from '../../screens/transplant/events/TransplantEvents.screen';
 import type { RouteTable } from '../route';
 
 export const careTeamRoutes = {
@@ -12,7 +9,4 @@ export const careTeamRoutes = {
   CareContact: { component: CareContactScreen, tab: 'More', path: 'care-team/contact/:contactId' },
   CareContactForm: { component: CareContactFormSheet, presentation: 'sheet', path: 'care-team/new' },
   HandOffFailed: { component: HandOffFailedSheet, presentation: 'sheet' },
-  CoordinatorPicker: { component: CoordinatorPickerSheet, presentation: 'sheet' },
-  TransplantEvents: { component: TransplantEventsScreen, tab: 'More', path: 'transplant/events' },
-  TransplantEvent: { component: TransplantEventSheet, presentation: 'sheet', path: 'transplant/events/new' },
 } satisfies RouteTable;

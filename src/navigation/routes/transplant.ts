@@ -1,4 +1,7 @@
 import { TransplantCallScreen } from '../../screens/transplant/call/TransplantCall.screen';
+import { CoordinatorPickerSheet } from '../../screens/transplant/coordinator/CoordinatorPicker.sheet';
+import { TransplantEventSheet } from '../../screens/transplant/events/TransplantEvent.sheet';
+import { TransplantEventsScreen } from '../../screens/transplant/events/TransplantEvents.screen';
 import { HoldFollowUpSheet } from '../../screens/transplant/listing/HoldFollowUp.sheet';
 import { ListingScreen } from '../../screens/transplant/listing/Listing.screen';
 import { ListingChangeSheet } from '../../screens/transplant/listing/ListingChange.sheet';
@@ -19,4 +22,7 @@ export const transplantRoutes = {
   ListingEnd: { component: ListingEndSheet, presentation: 'sheet' },
   TransplantCenterForm: { component: TransplantCenterSheet, presentation: 'sheet' },
   MedicalDetailsForm: { component: MedicalDetailsSheet, presentation: 'sheet' },
+  CoordinatorPicker: { component: CoordinatorPickerSheet, presentation: 'sheet' },
+  TransplantEvents: { component: TransplantEventsScreen, tab: 'More', path: 'transplant/events' },
+  TransplantEvent: { component: TransplantEventSheet, presentation: 'sheet', path: 'transplant/events/new' },
 } satisfies RouteTable;

@@ -3,7 +3,7 @@ import { t } from '../../i18n';
 import { compareStrings } from '../../lib/collections';
 import { saveRecord } from '../records.service';
 import type { Runtime } from '../runtime';
-import { addDefaultItems, getNextOrder } from './checklistItems';
+import { addDefaultItems, getNextOrder } from './orderedItems';
 
 export function listBagItems(runtime: Runtime): BagItem[] {
   return runtime.records

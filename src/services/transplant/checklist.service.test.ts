@@ -7,13 +7,13 @@ import { deleteRecord, saveRecord } from '../records.service';
 import type { Runtime } from '../runtime';
 import {
   addStandardChecklist,
-  checklistReminderSource,
   getChecklistSummary,
   listChecklistAttention,
   listChecklistEntries,
   moveChecklistItem,
   saveChecklistItem,
 } from './checklist.service';
+import { transplantReminderSource } from './transplantReminderSource';
 
 const listIds = (runtime: Runtime) => listChecklistEntries(runtime).map(({ id }) => id);
 const getItem = (runtime: Runtime, id: string) => runtime.records.get('checklistItem', id)!;
@@ -112,7 +112,7 @@ describe('moveChecklistItem', () => {
 describe('expiry', () => {
   const yearly = { doneAt: '2026-06-15', validityMonths: 12 };
   const listReminders = (runtime: Runtime, from = '2026-01-01T00:00Z', to = '2028-01-01T00:00Z') =>
-    checklistReminderSource.listReminders(runtime, { from: new Date(from), to: new Date(to) });
+    transplantReminderSource.listReminders(runtime, { from: new Date(from), to: new Date(to) });
 
   it('lowers progress at the local midnight after the last valid day', () => {
     const runtime = createRuntimeWithItems(yearly, { id: 'other', doneAt: '2026-06-15' });
@@ -134,26 +134,36 @@ describe('expiry', () => {
     ]);
   });
 
-  it('plans reminders at 10:00 on the first due-soon day and the first expired day', () => {
+  it('plans reminders at 09:00 on the first due-soon day and the first expired day', () => {
     expect(listReminders(createRuntimeWithItems(yearly))).toMatchObject([
-      { at: '2027-04-16T14:00:00.000Z', detailedText: { title: 'Stress test is due soon' } },
-      { at: '2027-06-16T14:00:00.000Z', detailedText: { title: 'Stress test expired' } },
+      { at: '2027-04-16T13:00:00.000Z', detailedText: { title: 'Stress test is due soon' } },
+      { at: '2027-06-16T13:00:00.000Z', detailedText: { title: 'Stress test expired' } },
+    ]);
+  });
+
+  it('plans one reminder for items that expire on the same day', () => {
+    const runtime = createRuntimeWithItems(yearly, { ...yearly, id: 'ecg', title: 'ECG', order: 1 });
+    expect(listReminders(runtime, '2027-06-01T00:00Z')).toMatchObject([
+      {
+        link: '/transplant/checklist',
+        detailedText: { title: '2 checklist items expired', body: 'Stress test, ECG' },
+      },
     ]);
   });
 
   it('includes window.from and excludes window.to', () => {
-    const reminders = listReminders(createRuntimeWithItems(yearly), '2027-04-16T14:00Z', '2027-06-16T14:00Z');
-    expect(reminders).toMatchObject([{ at: '2027-04-16T14:00:00.000Z' }]);
+    const reminders = listReminders(createRuntimeWithItems(yearly), '2027-04-16T13:00Z', '2027-06-16T13:00Z');
+    expect(reminders).toMatchObject([{ at: '2027-04-16T13:00:00.000Z' }]);
   });
 
-  it('omits the item title from privateText', () => {
-    const privateTexts = listReminders(createRuntimeWithItems(yearly)).map(({ privateText }) => privateText);
-    expect(JSON.stringify(privateTexts)).not.toContain('Stress');
+  it('omits the item title from privateBody', () => {
+    const privateBodies = listReminders(createRuntimeWithItems(yearly)).map(({ privateBody }) => privateBody);
+    expect(JSON.stringify(privateBodies)).not.toContain('Stress');
   });
 
   it('plans no due-soon reminder before the completion', () => {
     const runtime = createRuntimeWithItems({ doneAt: '2027-01-12', validityMonths: 1 });
-    expect(listReminders(runtime)).toMatchObject([{ at: '2027-02-13T15:00:00.000Z' }]);
+    expect(listReminders(runtime)).toMatchObject([{ at: '2027-02-13T14:00:00.000Z' }]);
   });
 
   it('plans no reminder for an item that is not needed', () => {

@@ -14,11 +14,9 @@ import { compareStrings } from '../../lib/collections';
 import type { CalendarDate } from '../../lib/dates';
 import { getToday } from '../clock.service';
 import { saveRecord } from '../records.service';
-import type { ReminderSource } from '../reminders/reminderSource';
 import type { Runtime } from '../runtime';
 import { resolveBooking } from './checklistBooking.service';
-import { addDefaultItems, getNextOrder } from './checklistItems';
-import { listExpiryReminders } from './checklistReminders';
+import { addDefaultItems, getNextOrder } from './orderedItems';
 
 /** The fields of the item form. */
 export type ChecklistItemDetails = Pick<ChecklistItem, 'title' | 'group' | 'validityMonths' | 'notes'>;
@@ -31,32 +29,38 @@ export interface ChecklistAttention {
   validUntil: CalendarDate;
 }
 
-function listItems(runtime: Runtime): ChecklistItem[] {
+/** In display order, with the bookings unresolved. */
+export function listChecklistItems(runtime: Runtime): ChecklistItem[] {
   return runtime.records.list('checklistItem').sort(compareItems);
 }
 
 function listGroupItems(runtime: Runtime, group: ChecklistGroup): ChecklistItem[] {
-  return listItems(runtime).filter((item) => item.group === group);
+  return listChecklistItems(runtime).filter((item) => item.group === group);
 }
 
 /** Returns every item with today's status, in display order. */
 export function listChecklistEntries(runtime: Runtime): ChecklistEntry[] {
   const today = getToday(runtime);
-  return listItems(runtime).map((item) => evaluateItem(resolveBooking(runtime, item), today));
+  return listChecklistItems(runtime).map((item) => evaluateItem(resolveBooking(runtime, item), today));
 }
 
 export function getChecklistSummary(runtime: Runtime): ChecklistSummary {
   return summarizeChecklist(listChecklistEntries(runtime));
 }
 
-/** Sorted by `validUntil`, so expired items come first. */
+/**
+ * Sorted by `validUntil`, so expired items come first. Home calls this at every launch, so it resolves the
+ * bookings of the returned items only.
+ */
 export function listChecklistAttention(runtime: Runtime): ChecklistAttention[] {
-  return listChecklistEntries(runtime)
-    .flatMap(({ id, item, status, expiry }) =>
-      expiry && (status === 'expired' || status === 'dueSoon')
-        ? [{ id, item, status, validUntil: expiry.validUntil }]
-        : [],
-    )
+  const today = getToday(runtime);
+  return listChecklistItems(runtime)
+    .flatMap((item) => {
+      const { id, status, expiry } = evaluateItem(item, today);
+      return expiry && (status === 'expired' || status === 'dueSoon')
+        ? [{ id, item: resolveBooking(runtime, item), status, validUntil: expiry.validUntil }]
+        : [];
+    })
     .sort((left, right) => compareStrings(left.validUntil, right.validUntil));
 }
 
@@ -100,8 +104,3 @@ export function moveChecklistItem(runtime: Runtime, item: ChecklistItem, offset:
     if (groupItem.order !== order) saveRecord(runtime, 'checklistItem', { ...groupItem, order });
   });
 }
-
-export const checklistReminderSource: ReminderSource = {
-  topics: ['checklistItem'],
-  listReminders: (runtime, window) => listItems(runtime).flatMap((item) => listExpiryReminders(item, window)),
-};

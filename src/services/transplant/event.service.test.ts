@@ -2,7 +2,6 @@ import { createTestRuntime, type TestRuntime } from '../../../test/support/creat
 import type { TransplantEvent } from '../../domain/transplant/event';
 import { deleteRecord, saveRecord } from '../records.service';
 import {
-  eventReminderSource,
   listPendingTransfusions,
   listRecentEvents,
   listReportedEvents,
@@ -10,6 +9,7 @@ import {
   markEventReported,
 } from './event.service';
 import { saveListingChange } from './listing.service';
+import { transplantReminderSource } from './transplantReminderSource';
 
 function addEvent(runtime: TestRuntime, fields: Partial<TransplantEvent>) {
   return saveRecord(runtime, 'transplantEvent', { kind: 'travel', date: '2027-01-10', ...fields });
@@ -20,7 +20,7 @@ function addTransfusion(runtime: TestRuntime, date = '2027-01-10') {
 }
 
 function listReminderTimes(runtime: TestRuntime, from = '2027-01-12T00:00', to = '2029-01-01T00:00') {
-  return eventReminderSource
+  return transplantReminderSource
     .listReminders(runtime, { from: new Date(from), to: new Date(to) })
     .map(({ at }) => at);
 }
@@ -51,7 +51,7 @@ describe('listRecentEvents', () => {
   });
 });
 
-describe('eventReminderSource', () => {
+describe('transfusion sample reminder', () => {
   it.each([
     ['2027-01-10', '2027-01-24T14:00:00.000Z'],
     ['2027-03-01', '2027-03-15T13:00:00.000Z'],

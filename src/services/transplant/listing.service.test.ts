@@ -148,6 +148,14 @@ describe('waiting time', () => {
     expect(getListing(runtime).waitingTime?.date).toBe('2024-01-12');
   });
 
+  it('follows a correction of the listing date that it counts from', () => {
+    const runtime = createTestRuntime();
+    addChange(runtime, 'active', '2027-01-12');
+    setWaitingTimeStart(runtime, { basis: 'listingDate', date: '2027-01-12' });
+    saveListingChange(runtime, { ...getListing(runtime).currentChange!, statusChangedAt: '2025-03-04' });
+    expect(getListing(runtime).waitingTime?.date).toBe('2025-03-04');
+  });
+
   it('uses a corrected start date', () => {
     const runtime = createListedRuntime();
     addChange(runtime, 'onHold', '2026-01-12');

@@ -15,7 +15,7 @@ import {
 } from '../../domain/transplant/waitingTime';
 import type { CalendarDate } from '../../lib/dates';
 import { getToday } from '../clock.service';
-import { saveRecord } from '../records.service';
+import { getRecord, saveRecord } from '../records.service';
 import type { Runtime } from '../runtime';
 
 export interface Listing {
@@ -59,17 +59,26 @@ export function getListing(runtime: Runtime): Listing {
   };
 }
 
+type ListingChangeDraft = Omit<Draft<ListingChange>, 'sequence'> & { sequence?: number };
+
+/** A waiting time that counts from a change's listing date follows a correction of that date. */
+function resolveWaitingTimeStart(runtime: Runtime, draft: ListingChangeDraft): WaitingTimeStart | undefined {
+  const start = draft.waitingTimeStart;
+  const storedDate = getRecord(runtime, 'listingChange', draft.id)?.statusChangedAt;
+  return start?.basis === 'listingDate' && start.date === storedDate
+    ? { ...start, date: draft.statusChangedAt }
+    : start;
+}
+
 /** Adds a change, or corrects the one with `draft.id`. Only a change to `onHold` keeps `draft.hold`. */
-export function saveListingChange(
-  runtime: Runtime,
-  draft: Omit<Draft<ListingChange>, 'sequence'> & { sequence?: number },
-): ListingChange {
+export function saveListingChange(runtime: Runtime, draft: ListingChangeDraft): ListingChange {
   const lastSequence = Math.max(0, ...listListingChanges(runtime).map(({ sequence }) => sequence));
   const inheritsStop =
     draft.id === undefined && hasListingEnded(draft.status) && areRemindersStopped(runtime);
   return saveRecord(runtime, 'listingChange', {
     ...draft,
     areRemindersStopped: inheritsStop ? true : draft.areRemindersStopped,
+    waitingTimeStart: resolveWaitingTimeStart(runtime, draft),
     sequence: draft.sequence ?? lastSequence + 1,
     hold: draft.status === 'onHold' ? draft.hold : undefined,
   });

@@ -15,6 +15,15 @@ describe('getTransplantAttention', () => {
     expect(getTransplantAttention(runtime).holdChange !== undefined).toBe(expected);
   });
 
+  it.each([
+    ['2027-01-06', 0],
+    ['2027-01-05', 1],
+  ])('on 2027-01-12, lists a transfusion of %s %d times', (date, expectedCount) => {
+    const runtime = createTestRuntime();
+    saveRecord(runtime, 'transplantEvent', { kind: 'transfusion', date, hasSampleReminder: true });
+    expect(getTransplantAttention(runtime).pendingTransfusions).toHaveLength(expectedCount);
+  });
+
   it('omits samples and expiries once their reminders are stopped', () => {
     const runtime = createTestRuntime({ scenario: 'pd-manual' });
     saveListingChange(runtime, { status: 'transplanted', statusChangedAt: '2027-01-12' });

@@ -4,13 +4,8 @@ import { toCalendarDate, toClockTime, toLocalDate } from '../../lib/dates';
 import { WriteLockedError } from '../entitlement.service';
 import { deleteRecord, saveRecord } from '../records.service';
 import { saveListingChange, setRemindersStopped } from './listing.service';
-import {
-  getSampleStatus,
-  listSampleDates,
-  markSampleSent,
-  sampleReminderSource,
-  saveSampleSchedule,
-} from './sample.service';
+import { getSampleStatus, listSamples, markSampleSent, saveSampleSchedule } from './sample.service';
+import { transplantReminderSource } from './transplantReminderSource';
 
 function createScheduledRuntime(dueOn: string, intervalMonths: SampleInterval = 1, today = '2027-01-12') {
   const runtime = createTestRuntime({ now: toLocalDate(today, '12:00').toISOString() });
@@ -21,7 +16,7 @@ function createScheduledRuntime(dueOn: string, intervalMonths: SampleInterval = 
 const getDueDate = (runtime: TestRuntime) => getSampleStatus(runtime).next?.dueOn;
 
 function listReminderTimes(runtime: TestRuntime, from: string, to: string) {
-  return sampleReminderSource
+  return transplantReminderSource
     .listReminders(runtime, { from: toLocalDate(from), to: toLocalDate(to) })
     .map(({ at }) => `${toCalendarDate(at)} ${toClockTime(at)}`);
 }
@@ -50,6 +45,12 @@ describe('getSampleStatus', () => {
     const runtime = createScheduledRuntime('2027-01-15');
     saveRecord(runtime, 'antibodySample', { sentOn: '2026-09-01' });
     expect(getDueDate(runtime)).toBe('2027-01-15');
+  });
+
+  it('counts from a sample that was sent after a due date in the past', () => {
+    const runtime = createScheduledRuntime('2027-01-05');
+    saveRecord(runtime, 'antibodySample', { sentOn: '2027-01-08' });
+    expect(getDueDate(runtime)).toBe('2027-02-08');
   });
 
   it('keeps a due date chosen after a sample was sent on the same day', () => {
@@ -85,7 +86,7 @@ describe('markSampleSent', () => {
     const runtime = createTestRuntime();
     markSampleSent(runtime);
     markSampleSent(runtime);
-    expect(listSampleDates(runtime)).toEqual(['2027-01-12']);
+    expect(listSamples(runtime, 10)).toMatchObject([{ sentOn: '2027-01-12' }]);
   });
 
   it('throws WriteLockedError while lapsed', () => {
@@ -93,7 +94,7 @@ describe('markSampleSent', () => {
   });
 });
 
-describe('sampleReminderSource', () => {
+describe('sample reminder', () => {
   it('repeats at 09:00 local time through month ends and daylight saving', () => {
     expect(listReminderTimes(createScheduledRuntime('2027-01-31'), '2027-01-12', '2027-04-01')).toEqual([
       '2027-01-31 09:00',

@@ -23,7 +23,7 @@ function WeightFact(): ReactElement {
   const today = useToday();
   const measures = useMeasures();
   const latest = useQuery(getLatestWeight);
-  const label = t('medications.call.weight');
+  const label = t('transplant.call.weight');
   if (!latest) return <FactRow label={label} value={undefined} />;
 
   const date = toCalendarDate(latest.takenAt);
@@ -33,8 +33,8 @@ function WeightFact(): ReactElement {
       label={label}
       value={
         date === today
-          ? t('medications.call.weightToday', { weight })
-          : t('medications.call.weightValue', { weight, date: formatShortDate(date, today) })
+          ? t('transplant.call.weightToday', { weight })
+          : t('transplant.call.weightOnDate', { weight, date: formatShortDate(date, today) })
       }
     />
   );
@@ -71,7 +71,7 @@ export function CallFacts(): ReactElement {
       <FactRow label={t('transplant.medical.allergies')} value={allergies} />
       <FactRow
         label={t('transplant.call.recentEvents')}
-        value={eventLines.join('\n') || t('transplant.call.noEvents')}
+        value={eventLines.join('\n') || t('transplant.call.none')}
       />
       <CallMedications />
       <Button

@@ -20,7 +20,7 @@ export function CallMedications(): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const medications = useQuery(listActiveMedications);
   if (medications.length === 0) {
-    return <FactRow label={t('medications.call.title')} value={t('medications.call.none')} />;
+    return <FactRow label={t('transplant.call.medications.title')} value={t('transplant.call.none')} />;
   }
 
   const names = medications
@@ -28,14 +28,15 @@ export function CallMedications(): ReactElement {
     .map(({ name }) => name)
     .join(', ');
   const otherCount = medications.length - PREVIEW_COUNT;
-  const preview = otherCount > 0 ? t('medications.call.namesAndMore', { names, count: otherCount }) : names;
+  const preview =
+    otherCount > 0 ? t('transplant.call.medications.namesAndMore', { names, count: otherCount }) : names;
   return (
     <View>
       <Row
-        title={t('medications.call.count', { count: medications.length })}
+        title={t('transplant.call.medications.count', { count: medications.length })}
         subtitle={isExpanded ? undefined : preview}
         value={<Icon icon={isExpanded ? ChevronUp : ChevronDown} tone="muted" />}
-        spokenValue={t(isExpanded ? 'medications.call.hide' : 'medications.call.show')}
+        spokenValue={t(isExpanded ? 'transplant.call.medications.hide' : 'transplant.call.medications.show')}
         hasChevron={false}
         onPress={() => setIsExpanded(!isExpanded)}
       />

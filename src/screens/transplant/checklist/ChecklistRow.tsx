@@ -19,7 +19,7 @@ interface ChecklistRowProps {
 export function ChecklistRow({ entry, isSelected, onPress }: ChecklistRowProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { markDoneToday, markNotDone, deleteItem } = useChecklistActions();
+  const { setChecked, deleteItem } = useChecklistActions();
   const { item, status } = entry;
   const statusLabel = t(`checklist.status.${status}`);
   const isChecked = isCurrent(status);
@@ -33,7 +33,7 @@ export function ChecklistRow({ entry, isSelected, onPress }: ChecklistRowProps):
         <CheckButton
           label={t('checklist.checkbox', { title: item.title })}
           isChecked={isChecked}
-          onPress={() => (isChecked ? markNotDone(item) : markDoneToday(item))}
+          onPress={() => setChecked(item, !isChecked)}
         />
       }
       value={hasPill && <StatusPill {...STATUS_STYLES[status]} label={statusLabel} />}

@@ -4,7 +4,12 @@ import { useReminderPermission } from '../../../components/reminders/useReminder
 import { useRuntime } from '../../../contexts/runtime';
 import { useDeleteRecord, useWrite } from '../../../contexts/useWrite';
 import type { ChecklistItem } from '../../../domain/transplant/checklist';
-import { addCompletion, removeCompletion, reopenItem } from '../../../domain/transplant/checklistCompletions';
+import {
+  addCompletion,
+  checkItem,
+  removeCompletion,
+  uncheckItem,
+} from '../../../domain/transplant/checklistCompletions';
 import type { CalendarDate } from '../../../lib/dates';
 import { getToday } from '../../../services/clock.service';
 import { deleteRecord, saveRecord } from '../../../services/records.service';
@@ -20,9 +25,9 @@ interface ChecklistActions {
   /** Replaces `item` with `updated`. With a `message`, the toast offers Undo. */
   updateItem(item: ChecklistItem, updated: ChecklistItem, message?: string): boolean;
   markDone(item: ChecklistItem, date: CalendarDate): boolean;
-  /** The one-tap action, which also asks for the permission that the item's reminders need. */
   markDoneToday(item: ChecklistItem): boolean;
-  markNotDone(item: ChecklistItem): boolean;
+  /** The row's checkbox. See `checkItem` and `uncheckItem`. */
+  setChecked(item: ChecklistItem, isChecked: boolean): boolean;
   deleteCompletion(item: ChecklistItem, date: CalendarDate): boolean;
   /** Adds an item, or edits `item`. */
   saveDetails(details: ChecklistItemDetails, item?: ChecklistItem): boolean;
@@ -45,26 +50,28 @@ export function useChecklistActions(): ChecklistActions {
     });
   }
 
-  function markDone(item: ChecklistItem, date: CalendarDate): boolean {
-    return updateItem(item, addCompletion(item, date), t('checklist.markedDone', { title: item.title }));
+  function saveCompletion(item: ChecklistItem, completed: ChecklistItem): boolean {
+    return updateItem(item, completed, t('checklist.markedDone', { title: item.title }));
   }
 
-  function markDoneToday(item: ChecklistItem): boolean {
-    const isSaved = markDone(item, getToday(runtime));
+  /** A completion with no form also asks for the permission that the item's reminders need. */
+  function saveQuickCompletion(item: ChecklistItem, completed: ChecklistItem): boolean {
+    const isSaved = saveCompletion(item, completed);
     if (isSaved && item.validityMonths !== undefined) requestReminderPermission();
     return isSaved;
   }
 
+  function setChecked(item: ChecklistItem, isChecked: boolean): boolean {
+    const today = getToday(runtime);
+    if (isChecked) return saveQuickCompletion(item, checkItem(item, today));
+    return updateItem(item, uncheckItem(item, today), t('checklist.markedNotDone', { title: item.title }));
+  }
+
   return {
     updateItem,
-    markDone,
-    markDoneToday,
-    markNotDone: (item) =>
-      updateItem(
-        item,
-        reopenItem(item, getToday(runtime)),
-        t('checklist.markedNotDone', { title: item.title }),
-      ),
+    markDone: (item, date) => saveCompletion(item, addCompletion(item, date)),
+    markDoneToday: (item) => saveQuickCompletion(item, addCompletion(item, getToday(runtime))),
+    setChecked,
     deleteCompletion: (item, date) =>
       updateItem(item, removeCompletion(item, date), t('checklist.completion.deleted')),
     saveDetails: (details, item) =>

@@ -21,7 +21,7 @@ import { FormSheetLayout } from '../../../layouts/FormSheet.layout';
 import { MissingRecordSheet } from '../../../layouts/MissingRecord';
 import { useOpenedRecord } from '../../../layouts/useOpenedRecord';
 import { formatShortDate } from '../../../lib/formatDates';
-import { saveRecord } from '../../../services/records.service';
+import { deleteRecord, saveRecord } from '../../../services/records.service';
 import { createEventFormSchema, toEventFormValues } from './eventForm';
 
 function EventForm({ event }: { event: TransplantEvent | undefined }): ReactElement {
@@ -37,6 +37,10 @@ function EventForm({ event }: { event: TransplantEvent | undefined }): ReactElem
   function saveEvent(values: Draft<TransplantEvent>): boolean {
     return runWrite({
       write: (runtime) => saveRecord(runtime, 'transplantEvent', { ...values, id: event?.id }),
+      undo: (runtime, saved) =>
+        event
+          ? saveRecord(runtime, 'transplantEvent', event)
+          : deleteRecord(runtime, 'transplantEvent', saved.id),
       message: t('careTeam.events.saved'),
     });
   }

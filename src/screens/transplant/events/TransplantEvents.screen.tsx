@@ -5,22 +5,19 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { RowGroup } from '../../../components/RowGroup';
 import { useNavigator } from '../../../contexts/navigator';
 import { useQuery } from '../../../contexts/useQuery';
 import { ListLayout } from '../../../layouts/List.layout';
 import { PageLayout } from '../../../layouts/Page.layout';
 import { usePageLimit } from '../../../layouts/usePageLimit';
 import {
-  listPendingTransfusions,
+  EVENTS_PER_PAGE,
   listReportedEvents,
   listUnreportedEvents,
 } from '../../../services/transplant/event.service';
 import { CoordinatorCard } from '../coordinator/CoordinatorCard';
+import { TransfusionSamples } from '../pra/TransfusionSamples';
 import { EventRow } from './EventRow';
-import { TransfusionSampleRow } from './TransfusionSampleRow';
-
-const EVENTS_PER_PAGE = 20;
 
 export function TransplantEventsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +25,6 @@ export function TransplantEventsScreen(): ReactElement {
   const { limit, loadNextPage } = usePageLimit(EVENTS_PER_PAGE);
   const unreportedEvents = useQuery(listUnreportedEvents);
   const reportedEvents = useQuery(listReportedEvents, limit);
-  const pendingTransfusions = useQuery(listPendingTransfusions);
 
   const addProps = {
     icon: Plus,
@@ -68,13 +64,7 @@ export function TransplantEventsScreen(): ReactElement {
       top={
         <>
           <CoordinatorCard />
-          {pendingTransfusions.length > 0 && (
-            <RowGroup>
-              {pendingTransfusions.map((transfusion) => (
-                <TransfusionSampleRow key={transfusion.id} transfusion={transfusion} />
-              ))}
-            </RowGroup>
-          )}
+          <TransfusionSamples />
         </>
       }
       sections={sections}

@@ -25,7 +25,7 @@ import { MissingRecordSheet } from '../../../layouts/MissingRecord';
 import { useOpenedRecord } from '../../../layouts/useOpenedRecord';
 import { addCalendarMonths } from '../../../lib/dates';
 import { formatDate } from '../../../lib/formatDates';
-import { deleteRecord } from '../../../services/records.service';
+import { deleteRecord, saveRecord } from '../../../services/records.service';
 import { getListing, saveListingChange, type Listing } from '../../../services/transplant/listing.service';
 import { createListingChangeInput, type ListingChangeOutput } from './listingChangeInput';
 import { StatusField } from './StatusField';
@@ -68,7 +68,9 @@ function ListingChangeForm({ change, initialStatus }: ListingChangeFormProps): R
     return runWrite({
       write: () => saveListingChange(runtime, { ...change, ...output }),
       undo: (_, saved) =>
-        change ? saveListingChange(runtime, change) : deleteRecord(runtime, 'listingChange', saved.id),
+        change
+          ? saveRecord(runtime, 'listingChange', change)
+          : deleteRecord(runtime, 'listingChange', saved.id),
       message: t('transplant.listing.saved'),
     });
   }
@@ -80,8 +82,9 @@ function ListingChangeForm({ change, initialStatus }: ListingChangeFormProps): R
       // The toast would cover the last control of the next sheet.
       hideToast(runtime);
       navigator.open(nextRoute);
+    } else if (listing.currentChange?.hold?.followUpOn) {
+      requestReminderPermission();
     }
-    if (listing.currentChange?.hold?.followUpOn) requestReminderPermission();
   }
 
   return (

@@ -7,6 +7,7 @@ import { DateField } from '../../../components/forms/DateTimeFields';
 import { createPastInput } from '../../../components/forms/inputSchemas';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { OptionList } from '../../../components/OptionList';
+import { useReminderPermission } from '../../../components/reminders/useReminderPermission';
 import { useQuery, useToday } from '../../../contexts/useQuery';
 import { useWrite } from '../../../contexts/useWrite';
 import { WAITING_TIME_BASES, type WaitingTimeStart } from '../../../domain/transplant/listing';
@@ -14,12 +15,18 @@ import type { ListingPeriod } from '../../../domain/transplant/waitingTime';
 import { FormSheetLayout } from '../../../layouts/FormSheet.layout';
 import { MissingRecordSheet } from '../../../layouts/MissingRecord';
 import { formatDate } from '../../../lib/formatDates';
-import { getListing, setWaitingTimeStart } from '../../../services/transplant/listing.service';
+import {
+  getCurrentListingChange,
+  getListing,
+  setWaitingTimeStart,
+} from '../../../services/transplant/listing.service';
 
 function WaitingTimeForm({ period }: { period: ListingPeriod }): ReactElement {
   const { t } = useTranslation();
   const runWrite = useWrite();
+  const requestReminderPermission = useReminderPermission();
   const today = useToday();
+  const followUpOn = useQuery(getCurrentListingChange)?.hold?.followUpOn;
   const { start, listedOn, endedOn } = period;
 
   const dateLabel = t('transplant.waitingTime.date');
@@ -48,6 +55,8 @@ function WaitingTimeForm({ period }: { period: ListingPeriod }): ReactElement {
       title={t('transplant.waitingTime.title')}
       subtitle={t('transplant.waitingTime.formHint')}
       form={form}
+      // The status form leaves this request to the sheet that follows it, so that two sheets do not open at once.
+      onSaved={followUpOn ? requestReminderPermission : undefined}
       onSave={(values) =>
         runWrite({
           write: (runtime) => setWaitingTimeStart(runtime, values),

@@ -10,13 +10,13 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { useNavigator } from '../../../contexts/navigator';
 import { useQuery, useToday } from '../../../contexts/useQuery';
 import { isListed, type ListingStatus } from '../../../domain/transplant/listing';
+import { formatDueDate } from '../../../i18n/formatTransplant';
 import type { CalendarDate } from '../../../lib/dates';
-import { formatShortDate } from '../../../lib/formatDates';
-import { countAttentionItems, getTransplantAttention } from '../../../services/transplant/overview.service';
+import { getTransplantAttention, isTrackingDueDates } from '../../../services/transplant/overview.service';
 import { ChecklistAttentionRow } from '../checklist/ChecklistAttentionRow';
 import { EventAttentionRow } from '../events/EventAttentionRow';
-import { TransfusionSampleRow } from '../events/TransfusionSampleRow';
 import { SampleRow } from '../pra/SampleRow';
+import { TransfusionSampleRow } from '../pra/TransfusionSampleRow';
 
 const MAX_CHECKLIST_ROW_COUNT = 3;
 
@@ -24,17 +24,12 @@ function HoldFollowUpRow({ followUpOn }: { followUpOn: CalendarDate | undefined 
   const { t } = useTranslation();
   const navigator = useNavigator();
   const today = useToday();
-  const subtitle = followUpOn
-    ? t(followUpOn < today ? 'transplant.hold.followUpOverdue' : 'transplant.hold.followUpDue', {
-        date: formatShortDate(followUpOn, today),
-      })
-    : t('transplant.hold.noFollowUp');
   return (
     <Row
       icon={CalendarClock}
       tone="warning"
       title={t('transplant.hold.followUp')}
-      subtitle={subtitle}
+      subtitle={followUpOn ? formatDueDate(followUpOn, today) : t('transplant.hold.noFollowUp')}
       onPress={() => navigator.open('HoldFollowUp')}
     />
   );
@@ -44,11 +39,11 @@ export function AttentionSection({ status }: { status: ListingStatus }): ReactEl
   const { t } = useTranslation();
   const navigator = useNavigator();
   const attention = useQuery(getTransplantAttention);
-  const itemCount = useQuery(countAttentionItems);
+  const isTracking = useQuery(isTrackingDueDates);
   const hiddenItemCount = attention.checklistItems.length - MAX_CHECKLIST_ROW_COUNT;
 
-  if (itemCount === 0) {
-    return isListed(status) ? (
+  if (attention.itemCount === 0) {
+    return isListed(status) && isTracking ? (
       <RowGroup>
         <Row
           icon={CircleCheck}

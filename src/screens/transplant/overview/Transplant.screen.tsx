@@ -1,5 +1,5 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,11 +17,13 @@ import { useQuery } from '../../../contexts/useQuery';
 import { hasListingEnded, type ListingStatus } from '../../../domain/transplant/listing';
 import { PageLayout } from '../../../layouts/Page.layout';
 import { getListing, getTransplant } from '../../../services/transplant/listing.service';
+import { getSampleStatus } from '../../../services/transplant/sample.service';
 import { ChecklistTile } from '../checklist/ChecklistTile';
 import { CoordinatorCard } from '../coordinator/CoordinatorCard';
 import { StopRemindersToggle } from '../listing/StopRemindersToggle';
 import { TransplantReviewRows } from '../listing/TransplantReviewRows';
 import { PraTile } from '../pra/PraTile';
+import { SampleRow } from '../pra/SampleRow';
 import { AttentionSection } from './AttentionSection';
 import { StatusHero } from './StatusHero';
 import { TransplantPath } from './TransplantPath';
@@ -44,8 +46,10 @@ function ReviewSection(): ReactElement {
 function LinkRows({ status }: { status: ListingStatus }): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const isSampleUnderAttention = useQuery(getSampleStatus).needsAttention;
   return (
     <RowGroup>
+      {!isSampleUnderAttention && <SampleRow />}
       {(status === 'evaluating' || status === 'onHold') && (
         <Row
           icon={PhoneIncoming}
@@ -56,7 +60,7 @@ function LinkRows({ status }: { status: ListingStatus }): ReactElement {
         />
       )}
       <Row
-        icon={MessageSquareText}
+        icon={MessageCircle}
         tone="success"
         title={t('careTeam.events.title')}
         subtitle={t('transplant.overview.eventsHint')}

@@ -19,10 +19,14 @@ import { ListLayout } from '../../../layouts/List.layout';
 import { PageLayout } from '../../../layouts/Page.layout';
 import { usePageLimit } from '../../../layouts/usePageLimit';
 import { formatDate } from '../../../lib/formatDates';
-import { getSampleStatus, listSamples, type SampleStatus } from '../../../services/transplant/sample.service';
+import {
+  getSampleStatus,
+  listSamples,
+  SAMPLES_PER_PAGE,
+  type SampleStatus,
+} from '../../../services/transplant/sample.service';
 import { SampleRow } from './SampleRow';
-
-const SAMPLES_PER_PAGE = 24;
+import { TransfusionSamples } from './TransfusionSamples';
 
 function SentDateRow({ sample }: { sample: AntibodySample }): ReactElement {
   const { t } = useTranslation();
@@ -80,17 +84,20 @@ export function SamplesScreen(): ReactElement {
   const statusCards = (
     <>
       {status.next && <NotificationBanner />}
-      <RowGroup>
-        <SampleRow opensSamples={false} />
-        <ScheduleRow status={status} />
-      </RowGroup>
+      <TransfusionSamples opensSamples={false} />
+      {(status.next ?? status.lastSentOn) && (
+        <RowGroup>
+          <SampleRow opensSamples={false} />
+          <ScheduleRow status={status} />
+        </RowGroup>
+      )}
     </>
   );
 
   if (samples.length === 0) {
     return (
       <PageLayout {...headerProps}>
-        {status.next && statusCards}
+        {statusCards}
         <EmptyState
           icon={TestTube}
           tone="labs"
