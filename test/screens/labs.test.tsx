@@ -25,6 +25,13 @@ function renderPhosphate(link = '/labs/test/phosphate') {
   return renderApp({ runtime, link });
 }
 
+function renderCustomTest() {
+  const runtime = createTestRuntime();
+  runtime.records.save('labTest', { id: 'uric', name: 'Uric acid', unit: 'mg/dL', custom: true });
+  saveLabDraw(runtime, { drawnAt: '2027-01-05', entries: [{ testId: 'uric', value: 6, unit: 'mg/dL' }] });
+  return renderApp({ runtime, link: '/labs/test/uric' });
+}
+
 describe('Add results', () => {
   it('saves a ten-test draw with one date and one Save', async () => {
     const runtime = await renderApp({ link: '/labs/new' });
@@ -155,10 +162,35 @@ describe('A test’s page', () => {
   });
 
   it('says that no description is available for a custom test', async () => {
-    const runtime = createTestRuntime();
-    runtime.records.save('labTest', { id: 'uric', name: 'Uric acid', unit: 'mg/dL', custom: true });
-    await renderApp({ runtime, link: '/labs/test/uric' });
+    await renderCustomTest();
     await pressControl(/^Learn about this test/);
     expect(screen.getByText(/is not available/)).toBeOnTheScreen();
+  });
+
+  it('returns to the list after a custom test is deleted', async () => {
+    await renderCustomTest();
+    await pressControl(/^Delete this test/);
+    expect(screen.getByText('No lab results yet')).toBeOnTheScreen();
+  });
+
+  it('restores a deleted custom test and its result with Undo', async () => {
+    await renderCustomTest();
+    await pressControl(/^Delete this test/);
+    await pressControl('Undo');
+    expect(screen.getByRole('button', { name: 'Uric acid, Jan 5, 6 mg/dL' })).toBeOnTheScreen();
+  });
+
+  it('edits a result that a sync delivered before its catalog test', async () => {
+    const runtime = createTestRuntime();
+    runtime.records.save('labResult', {
+      id: 'synced',
+      testId: 'sodium',
+      drawnAt: '2027-01-05',
+      value: 138,
+      unit: 'mEq/L',
+    });
+    await renderApp({ runtime, link: '/labs/test/sodium' });
+    await pressControl(/^Jan 5, 2027/);
+    expect(screen.getByLabelText('Sodium')).toHaveDisplayValue('138');
   });
 });

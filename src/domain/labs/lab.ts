@@ -20,19 +20,22 @@ export const SAMPLE_TIMINGS = ['pre', 'post'] as const;
 const valueSchema = createDecimalSchema(LAB_VALUE_BOUNDS);
 const unitSchema = z.string().max(MAX_UNIT_LENGTH);
 
-export const labTestSchema = recordSchema.extend({
-  name: nameSchema,
-  code: nameSchema.optional(),
-  /** The unit of the chart and of new results. */
-  unit: unitSchema,
-  low: valueSchema.optional(),
-  high: valueSchema.optional(),
-  /** The unit in which `low` and `high` were typed. Absent means `unit`. */
-  rangeUnit: unitSchema.optional(),
-  /** The catalog's range for the current modality applies instead of `low` and `high`. */
-  usesDefaultRange: z.boolean().optional(),
-  custom: z.boolean(),
-});
+export const labTestSchema = recordSchema
+  .extend({
+    name: nameSchema,
+    code: nameSchema.optional(),
+    /** The unit of the chart and of new results. */
+    unit: unitSchema,
+    low: valueSchema.optional(),
+    high: valueSchema.optional(),
+    /** The unit in which `low` and `high` were typed. Absent means `unit`. */
+    rangeUnit: unitSchema.optional(),
+    /** The catalog's range for the current modality applies instead of `low` and `high`. */
+    usesDefaultRange: z.boolean().optional(),
+    custom: z.boolean(),
+  })
+  // An export lists the default limits, which must not be stored when it is restored.
+  .overwrite((test) => (test.usesDefaultRange ? { ...test, low: undefined, high: undefined } : test));
 
 export const labResultSchema = recordSchema.extend({
   testId: idSchema,
@@ -51,6 +54,11 @@ export type LabTest = Draft<z.infer<typeof labTestSchema>> & { id: string };
 export type LabResult = z.infer<typeof labResultSchema>;
 export type Comparator = (typeof COMPARATORS)[number];
 export type LabValue = Pick<LabResult, 'value' | 'unit' | 'comparator'>;
+
+/** A sample taken after hemodialysis runs far lower, so it is compared only with another such sample. */
+export function isPostDialysis({ timing }: Pick<LabResult, 'timing'>): boolean {
+  return timing === 'post';
+}
 
 /** Both limits are inclusive. A missing limit is unbounded. */
 export interface LabRange {

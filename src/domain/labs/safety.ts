@@ -1,6 +1,6 @@
 import { countDaysBetween, type CalendarDate } from '../../lib/dates';
 import type { CatalogTestId } from './catalog';
-import type { LabResult, LabValue } from './lab';
+import { isPostDialysis, type LabResult, type LabValue } from './lab';
 import { convertLabValue } from './units';
 
 export const POTASSIUM_TEST_ID: CatalogTestId = 'potassium';
@@ -23,7 +23,9 @@ export function isUrgentResult(
 }
 
 /** Detects a likely wrong unit or misplaced decimal mark that the entry bounds accept. */
-export function isUnusualChange(previous: LabResult, { value, unit }: LabValue): boolean {
+export function isUnusualChange(previous: LabResult, entry: LabValue & Pick<LabResult, 'timing'>): boolean {
+  if (isPostDialysis(previous) !== isPostDialysis(entry)) return false;
+  const { value, unit } = entry;
   const previousValue = convertLabValue(previous.testId, previous.value, previous.unit, unit);
   if (!previousValue) return false;
   return value > previousValue * UNUSUAL_CHANGE_RATIO || value < previousValue / UNUSUAL_CHANGE_RATIO;

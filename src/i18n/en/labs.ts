@@ -37,6 +37,9 @@ export const labs = {
     addNamed: 'Add {{name}} result',
     emptyMessage: 'Add a result to start this test’s history.',
     history: 'History',
+    delete: 'Delete this test',
+    deleteHint: 'Also deletes its results',
+    deleted: '{{name}} and its results deleted',
     chartSpan: 'Results in the chart',
     recent: 'Recent',
     all: 'All results',
@@ -91,6 +94,5 @@ export const labs = {
     unitHint: 'Results typed in another unit keep that unit.',
     reversed: 'High limit can’t be below the low limit.',
     updated: 'Test updated',
-    deleted: '{{name}} and its results deleted',
   },
 };

@@ -1,14 +1,10 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Plus from 'lucide-react-native/icons/plus';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
 import { useNavigator } from '../../contexts/navigator';
 import { useQuery } from '../../contexts/useQuery';
 import { formatLabRange } from '../../i18n/formatLabs';
@@ -24,6 +20,7 @@ import {
 import { LabChartCard } from './components/LabChartCard';
 import { LabResultRow } from './components/LabRows';
 import { PotassiumPrompt } from './components/PotassiumPrompt';
+import { TestActions } from './components/TestActions';
 
 export function LabDetailScreen({ testId }: { testId: string }): ReactElement {
   const { t } = useTranslation();
@@ -65,27 +62,7 @@ export function LabDetailScreen({ testId }: { testId: string }): ReactElement {
               <Button label={t('labs.detail.add')} {...addProps} />
             </EmptyState>
           )}
-          <RowGroup>
-            <Row
-              icon={BookOpen}
-              tone="labs"
-              title={t('labs.info.title')}
-              subtitle={t('labs.info.subtitle')}
-              onPress={() => navigator.open('LabInfo', { testId })}
-            />
-            <Row
-              icon={SlidersHorizontal}
-              tone="labs"
-              title={t('labs.testForm.title')}
-              subtitle={
-                range
-                  ? t(test.usesDefaultRange ? 'labs.testForm.default' : 'labs.testForm.own')
-                  : t('labs.range.none')
-              }
-              requiresWrite
-              onPress={() => navigator.open('LabTest', { testId })}
-            />
-          </RowGroup>
+          <TestActions test={test} hasRange={range !== undefined} />
         </>
       }
       sections={

@@ -15,11 +15,10 @@ import { useWrite } from '../../contexts/useWrite';
 import type { LabTest } from '../../domain/labs/lab';
 import { FormSheetLayout } from '../../layouts/FormSheet.layout';
 import { MissingRecordSheet } from '../../layouts/MissingRecord';
-import { saveLabDraw, type LabDraw } from '../../services/labs/labDraw.service';
+import { saveLabDraw, undoLabDraw, type LabDraw } from '../../services/labs/labDraw.service';
 import { listUsualLabTests } from '../../services/labs/labResults.service';
 import { findLabTest } from '../../services/labs/labTests.service';
 import { takePickedLabTest } from '../../services/labs/pickedTest.service';
-import { deleteRecord } from '../../services/records.service';
 import { createDrawSchema, createEntryValues } from './forms/drawSchema';
 import { EntryField } from './forms/EntryField';
 
@@ -53,7 +52,7 @@ function LabDrawForm({ onlyTest }: { onlyTest?: LabTest }): ReactElement {
   function saveDraw(draw: LabDraw): boolean {
     return runWrite({
       write: () => saveLabDraw(runtime, draw),
-      undo: (_, results) => results.forEach(({ id }) => deleteRecord(runtime, 'labResult', id)),
+      undo: undoLabDraw,
       message: t('labs.form.saved', { count: draw.entries.length }),
     });
   }

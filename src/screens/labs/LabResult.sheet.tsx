@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '../../components/forms/DateTimeFields';
 import { NoteField } from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
-import { useToday } from '../../contexts/useQuery';
+import { useQuery, useToday } from '../../contexts/useQuery';
 import { useDeleteRecord, useWrite } from '../../contexts/useWrite';
 import type { LabResult, LabTest } from '../../domain/labs/lab';
 import { FormSheetLayout } from '../../layouts/FormSheet.layout';
 import { MissingRecordSheet } from '../../layouts/MissingRecord';
 import { useOpenedRecord } from '../../layouts/useOpenedRecord';
 import type { LabDraw } from '../../services/labs/labDraw.service';
+import { findLabTest } from '../../services/labs/labTests.service';
 import { saveRecord } from '../../services/records.service';
 import { createDrawSchema, createEntryValues } from './forms/drawSchema';
 import { EntryField } from './forms/EntryField';
@@ -50,6 +51,6 @@ function LabResultForm({ test, result }: { test: LabTest; result: LabResult }): 
 
 export function LabResultSheet({ resultId }: { resultId: string }): ReactElement {
   const result = useOpenedRecord('labResult', resultId);
-  const test = useOpenedRecord('labTest', result?.testId);
+  const test = useQuery(findLabTest, result?.testId ?? '');
   return result && test ? <LabResultForm test={test} result={result} /> : <MissingRecordSheet />;
 }

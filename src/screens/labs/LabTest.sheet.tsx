@@ -8,7 +8,7 @@ import { OptionList } from '../../components/OptionList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useRuntime } from '../../contexts/runtime';
 import { useQuery } from '../../contexts/useQuery';
-import { useDeleteRecord, useWrite } from '../../contexts/useWrite';
+import { useWrite } from '../../contexts/useWrite';
 import { getLabRange } from '../../domain/labs/flags';
 import type { LabTest } from '../../domain/labs/lab';
 import { listLabUnits } from '../../domain/labs/units';
@@ -33,7 +33,6 @@ function getRangeSource({ usesDefaultRange, custom, low, high }: LabTest): TestV
 function LabTestForm({ test }: { test: LabTest }): ReactElement {
   const { t } = useTranslation();
   const runWrite = useWrite();
-  const deleteWithUndo = useDeleteRecord();
   const modality = useQuery(getLabModality);
   const schema = createTestSchema();
   const form = useSchemaForm(schema, {
@@ -78,10 +77,7 @@ function LabTestForm({ test }: { test: LabTest }): ReactElement {
   const sheetProps = { title: t('labs.testForm.title'), subtitle: test.name, form, onSave: saveTest };
   if (test.custom) {
     return (
-      <FormSheetLayout
-        {...sheetProps}
-        onDelete={() => deleteWithUndo('labTest', test.id, t('labs.testForm.deleted', { name: test.name }))}
-      >
+      <FormSheetLayout {...sheetProps}>
         <CustomTestFields control={form.control} unitHint={t('labs.testForm.unitHint')} />
       </FormSheetLayout>
     );

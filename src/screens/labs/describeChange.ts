@@ -1,4 +1,4 @@
-import type { LabResult } from '../../domain/labs/lab';
+import { isPostDialysis, type LabResult } from '../../domain/labs/lab';
 import { convertLabValue } from '../../domain/labs/units';
 import { t } from '../../i18n';
 import { formatLabValue } from '../../i18n/formatLabs';
@@ -12,7 +12,7 @@ export function describeChange(
   today: CalendarDate,
 ): string {
   const date = formatShortDate(latest.drawnAt, today);
-  const previous = earlierResults.find(({ timing }) => (timing === 'post') === (latest.timing === 'post'));
+  const previous = earlierResults.find((result) => isPostDialysis(result) === isPostDialysis(latest));
   if (!previous || previous.comparator || latest.comparator) return date;
   const previousValue = convertLabValue(latest.testId, previous.value, previous.unit, latest.unit);
   if (previousValue === undefined) return date;

@@ -12,7 +12,7 @@ import type { Modality } from '../../domain/profile/profile';
 import { t } from '../../i18n';
 import type { TestDescription } from '../../ports/TestInfo';
 import { findProfile } from '../profile.service';
-import { saveRecord } from '../records.service';
+import { deleteRecord, saveRecord, undeleteRecord } from '../records.service';
 import type { Runtime } from '../runtime';
 
 export interface LabTestSettings extends LabRange, Pick<LabTest, 'name' | 'unit'> {
@@ -89,6 +89,20 @@ export function updateLabTest(
   const range = { ...limits, rangeUnit: undefined, usesDefaultRange: rangeSource === 'default' || undefined };
   const renamed = { ...changeLabUnit(test, unit), name };
   saveRecord(runtime, 'labTest', isRangeKept ? renamed : { ...renamed, ...range });
+}
+
+/** Returns the ids of the deleted results. The test is deleted last, so an interruption leaves no result without it. */
+export function deleteCustomLabTest(runtime: Runtime, testId: string): string[] {
+  const resultIds = runtime.records.list('labResult', { group: testId }).map(({ id }) => id);
+  resultIds.forEach((id) => deleteRecord(runtime, 'labResult', id));
+  deleteRecord(runtime, 'labTest', testId);
+  return resultIds;
+}
+
+/** Reverses `deleteCustomLabTest`. */
+export function undeleteCustomLabTest(runtime: Runtime, testId: string, resultIds: readonly string[]): void {
+  undeleteRecord(runtime, 'labTest', testId);
+  resultIds.forEach((id) => undeleteRecord(runtime, 'labResult', id));
 }
 
 /** Resolves to `undefined` for a custom test and for a failed lookup. */

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { exportToText, restoreFromText } from '../../../test/support/backup';
 import { createTestRuntime, restartRuntime } from '../../../test/support/createTestRuntime';
 import { LAB_CATALOG } from '../../domain/labs/catalog';
 import { getLabRange } from '../../domain/labs/flags';
@@ -7,7 +8,7 @@ import { WriteLockedError } from '../entitlement.service';
 import { updateProfile } from '../profile.service';
 import { deleteRecord } from '../records.service';
 import type { Runtime } from '../runtime';
-import { saveLabDraw, type LabEntry } from './labDraw.service';
+import { saveLabDraw, undoLabDraw, type LabEntry } from './labDraw.service';
 import {
   findUrgentLabResult,
   getLabHistory,
@@ -18,8 +19,10 @@ import {
 } from './labResults.service';
 import {
   createCustomLabTest,
+  deleteCustomLabTest,
   findLabTest,
   listAvailableLabTests,
+  undeleteCustomLabTest,
   updateLabTest,
   type LabTestSettings,
 } from './labTests.service';
@@ -81,6 +84,88 @@ describe('saveLabDraw', () => {
   });
 });
 
+describe('undoLabDraw', () => {
+  it('deletes the new results and keeps an equal earlier one', () => {
+    const runtime = createTestRuntime();
+    saveEntries(runtime, [POTASSIUM]);
+    undoLabDraw(runtime, saveEntries(runtime, [POTASSIUM, HEMOGLOBIN]));
+    expect(runtime.records.list('labResult')).toMatchObject([POTASSIUM]);
+  });
+
+  it('restores the unit of the test', () => {
+    const runtime = createTestRuntime();
+    undoLabDraw(runtime, saveEntries(runtime, [HEMOGLOBIN]));
+    expect(findLabTest(runtime, 'hemoglobin')?.unit).toBe('g/dL');
+  });
+
+  it('restores a replaced note', () => {
+    const runtime = createTestRuntime();
+    const draw = { drawnAt: '2027-01-12', entries: [POTASSIUM] };
+    saveLabDraw(runtime, { ...draw, note: 'First' });
+    undoLabDraw(runtime, saveLabDraw(runtime, { ...draw, note: 'Second' }));
+    expect(runtime.records.list('labResult')).toMatchObject([{ note: 'First' }]);
+  });
+});
+
+describe('deleteCustomLabTest', () => {
+  function createRuntimeWithCustomTest() {
+    const runtime = createTestRuntime();
+    const { id: testId } = createCustomLabTest(runtime, { name: 'Uric acid', unit: 'mg/dL' });
+    saveEntries(runtime, [{ testId, value: 6, unit: 'mg/dL' }], '2026-12-01');
+    saveEntries(runtime, [{ testId, value: 7, unit: 'mg/dL' }]);
+    return { runtime, testId };
+  }
+
+  it('deletes the results of that test only', () => {
+    const { runtime, testId } = createRuntimeWithCustomTest();
+    saveEntries(runtime, [POTASSIUM]);
+    deleteCustomLabTest(runtime, testId);
+    expect(runtime.records.list('labResult')).toMatchObject([POTASSIUM]);
+  });
+
+  it('is reversed without restoring a result that was deleted earlier', () => {
+    const { runtime, testId } = createRuntimeWithCustomTest();
+    deleteRecord(runtime, 'labResult', runtime.records.getNewest('labResult')!.id);
+    undeleteCustomLabTest(runtime, testId, deleteCustomLabTest(runtime, testId));
+    expect(getLabHistory(runtime, testId)?.results).toMatchObject([{ value: 6 }]);
+  });
+
+  it('keeps the test when any write fails, so that a repeat deletes the remaining results', () => {
+    for (let writeCount = 0; ; writeCount++) {
+      const { runtime, testId } = createRuntimeWithCustomTest();
+      runtime.ports.keyValueStore.remainingWriteCount = writeCount;
+      try {
+        deleteCustomLabTest(runtime, testId);
+        return;
+      } catch (error) {
+        expect(String(error)).toContain('no space left');
+      }
+      runtime.ports.keyValueStore.remainingWriteCount = Infinity;
+      expect(findLabTest(restartRuntime(runtime), testId)).toBeDefined();
+    }
+  });
+});
+
+describe('a test on its default range', () => {
+  function exportPotassium() {
+    const runtime = createTestRuntime();
+    saveEntries(runtime, [POTASSIUM]);
+    return exportToText(runtime);
+  }
+
+  it('is exported with its limits', async () => {
+    expect(JSON.parse(await exportPotassium()).records.labTest).toMatchObject([{ low: 3.5, high: 5 }]);
+  });
+
+  it('is restored without limits', async () => {
+    const runtime = createTestRuntime({ scenario: 'fresh-install' });
+    await restoreFromText(runtime, await exportPotassium());
+    expect(runtime.records.list('labTest')).toMatchObject([
+      { usesDefaultRange: true, low: undefined, high: undefined },
+    ]);
+  });
+});
+
 describe('flags', () => {
   it('follow the modality while the test has its default range', () => {
     const runtime = createTestRuntime();
@@ -133,7 +218,7 @@ describe('lists', () => {
     expect(listLatestLabResults(runtime)).toMatchObject([{ latest: { value: 5.8, flag: 'high' } }]);
   });
 
-  it('hides the results of a deleted custom test', () => {
+  it('hides a result whose custom test is deleted, as a sync can leave one', () => {
     const runtime = createTestRuntime();
     const { id } = createCustomLabTest(runtime, { name: 'Uric acid', unit: 'mg/dL' });
     saveEntries(runtime, [{ testId: id, value: 6, unit: 'mg/dL' }]);

@@ -10,6 +10,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { useQuery, useToday } from '../../../contexts/useQuery';
 import { isOutOfRange, type FlaggedLabResult } from '../../../domain/labs/flags';
+import { isPostDialysis } from '../../../domain/labs/lab';
 import { convertLabValue } from '../../../domain/labs/units';
 import { formatLabResult, formatLabValue } from '../../../i18n/formatLabs';
 import { toLocalDate } from '../../../lib/dates';
@@ -50,13 +51,12 @@ export function LabChartCard({
   const results =
     useQuery(getLabHistory, test.id, span === 'all' ? undefined : RECENT_RESULT_COUNT)?.results ?? [];
 
-  // Post-dialysis samples run lower, so joining them to the line would hide the trend.
   const series: LineSeries[] = [
     {
       label: test.name,
       tone: 'labs',
       points: toPoints(
-        results.filter(({ timing }) => timing !== 'post'),
+        results.filter((result) => !isPostDialysis(result)),
         test.unit,
       ),
     },
@@ -64,10 +64,7 @@ export function LabChartCard({
       label: t('labs.timing.post'),
       tone: 'dialysis',
       style: 'dots',
-      points: toPoints(
-        results.filter(({ timing }) => timing === 'post'),
-        test.unit,
-      ),
+      points: toPoints(results.filter(isPostDialysis), test.unit),
     },
   ];
 

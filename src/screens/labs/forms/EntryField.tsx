@@ -43,13 +43,16 @@ export function EntryField({ control, index, test, result, isOnlyEntry }: EntryF
   const latest = useQuery(findLatestLabResult, test.id);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isEditing, setIsEditing] = useState(false);
-  const [drawnAt, unit] = useWatch({ control, name: ['drawnAt', `entries.${index}.unit`] });
+  const [drawnAt, unit, timing] = useWatch({
+    control,
+    name: ['drawnAt', `entries.${index}.unit`, `entries.${index}.timing`],
+  });
   const {
     field: { ref, value: text, onChange },
     fieldState: { error },
   } = useController({ control, name: `entries.${index}.text` });
 
-  const { entry } = parseEntry({ testId: test.id, name: test.name, text, unit, timing: null });
+  const { entry } = parseEntry({ testId: test.id, name: test.name, text, unit, timing });
   // The first digits of a value, such as the 1 of 138, are not worth a warning.
   const isUnusual = !isEditing && !result && entry && latest && isUnusualChange(latest, entry);
   const inlineUnit = getInlineUnit(unit);

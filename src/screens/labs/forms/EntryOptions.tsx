@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useQuery } from '../../../contexts/useQuery';
+import { isHemodialysis } from '../../../domain/dialysis/session';
 import { SAMPLE_TIMINGS } from '../../../domain/labs/lab';
 import { getLabModality } from '../../../services/labs/labTests.service';
 import { splitComparator, type DrawValues } from './drawSchema';
@@ -43,7 +44,7 @@ export function EntryOptions({ control, index, units, text, onChangeText }: Entr
           options={units.map((unit) => ({ value: unit, label: unit || t('labs.form.noUnit') }))}
         />
       )}
-      {(modality === 'homeHd' || modality === 'clinicHd') && (
+      {modality !== 'none' && isHemodialysis(modality) && (
         <ChoiceField
           control={control}
           name={`entries.${index}.timing`}
