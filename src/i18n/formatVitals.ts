@@ -12,6 +12,16 @@ export function formatBloodPressure({ systolic, diastolic }: BloodPressure): str
   return `${formatNumber(systolic)}/${formatNumber(diastolic)}`;
 }
 
+/** "128/78 mmHg" */
+export function formatBloodPressureWithUnit(pressure: BloodPressure): string {
+  return `${formatBloodPressure(pressure)} ${t('vitals.units.pressure')}`;
+}
+
+/** "72 bpm" */
+export function formatPulse(pulse: number): string {
+  return `${formatNumber(pulse)} ${t('vitals.units.pulse')}`;
+}
+
 /** Translates a standard symptom, and returns the patient's own words unchanged. */
 export function formatSymptomName(name: string): string {
   return isStandardSymptom(name) ? t(`vitals.symptoms.${name}`) : name;

@@ -1,4 +1,3 @@
-import { DAY_MS } from '../../lib/dates';
 import type { Modality } from '../profile/profile';
 import type { VitalReading } from './reading';
 import { isPeritoneal } from './symptoms';
@@ -35,9 +34,4 @@ export function getVitalsAlert(
   if (hasSymptom('exitSiteInfection')) reasons.push('exitSiteInfection');
   if (hasSymptom('noFistulaBuzz')) reasons.push('noFistulaBuzz');
   return reasons.length > 0 ? { level: 'careTeam', reasons } : undefined;
-}
-
-/** A saved reading prompts a call only for its first 24 hours. */
-export function isReadingRecent({ takenAt }: Pick<VitalReading, 'takenAt'>, now: Date): boolean {
-  return now.getTime() - Date.parse(takenAt) < DAY_MS;
 }

@@ -40,6 +40,22 @@ describe('listOwnSymptoms', () => {
 });
 
 describe('getUrgentReading', () => {
+  it('returns a fever that a later weight follows', () => {
+    const runtime = createTestRuntime();
+    const fever = saveReading(runtime, '2027-01-12T07:00', { tempC: 38.2 });
+    saveReading(runtime, '2027-01-12T07:05', { weightKg: 71 });
+    expect(getUrgentReading(runtime)).toEqual(fever);
+  });
+
+  it('prefers an emergency to a later fever', () => {
+    const runtime = createTestRuntime();
+    const emergency = saveReading(runtime, '2027-01-12T07:00', {
+      symptoms: [{ name: 'chestPain', severity: 1 }],
+    });
+    saveReading(runtime, '2027-01-12T07:05', { tempC: 38.2 });
+    expect(getUrgentReading(runtime)).toEqual(emergency);
+  });
+
   it.each([
     ['2027-01-11T17:21', true],
     ['2027-01-11T17:20', false],

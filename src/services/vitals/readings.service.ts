@@ -1,7 +1,8 @@
-import { getVitalsAlert, isReadingRecent } from '../../domain/vitals/alerts';
+import { getVitalsAlert, type VitalsAlert } from '../../domain/vitals/alerts';
 import type { ReadingDraft, VitalReading } from '../../domain/vitals/reading';
 import { listGroupsWith, type IndexedContent } from '../../domain/vitals/readingGroups';
 import { isStandardSymptom } from '../../domain/vitals/symptoms';
+import { DAY_MS } from '../../lib/dates';
 import { sortRecords } from '../../storage/partitions';
 import { getNow } from '../clock.service';
 import { findProfile } from '../profile.service';
@@ -14,16 +15,24 @@ export function getLastReading(runtime: Runtime): VitalReading | undefined {
   return runtime.records.getNewest('vitalReading');
 }
 
-/** True when `reading` holds a fever or a warning sign, and is recent. */
-export function isCallNeeded(runtime: Runtime, reading: ReadingDraft): boolean {
-  const alert = getVitalsAlert(reading, findProfile(runtime)?.modality ?? 'none');
-  return alert !== undefined && isReadingRecent(reading, getNow(runtime));
+/** A saved reading prompts a call only for its first 24 hours. */
+function findActiveAlert(runtime: Runtime, reading: ReadingDraft): VitalsAlert | undefined {
+  const isExpired = getNow(runtime).getTime() - Date.parse(reading.takenAt) >= DAY_MS;
+  return isExpired ? undefined : getVitalsAlert(reading, findProfile(runtime)?.modality ?? 'none');
 }
 
-/** Returns the last reading while it prompts a call. */
+export function isCallNeeded(runtime: Runtime, reading: ReadingDraft): boolean {
+  return findActiveAlert(runtime, reading) !== undefined;
+}
+
+/** Returns the newest reading that prompts a call, preferring an emergency. A later reading does not clear it. */
 export function getUrgentReading(runtime: Runtime): VitalReading | undefined {
-  const reading = getLastReading(runtime);
-  return reading && isCallNeeded(runtime, reading) ? reading : undefined;
+  const from = new Date(getNow(runtime).getTime() - DAY_MS).toISOString();
+  const readings = runtime.records.list('vitalReading', { from, order: 'newestFirst' });
+  return (
+    readings.find((reading) => findActiveAlert(runtime, reading)?.level === 'emergency') ??
+    readings.find((reading) => isCallNeeded(runtime, reading))
+  );
 }
 
 /** Returns the latest `limit` readings, newest first. */
@@ -33,10 +42,14 @@ export function listReadings(runtime: Runtime, limit: number): VitalReading[] {
 
 /** Returns the latest `limit` readings that hold `content`, newest first. It reads no others. */
 export function listReadingsWith(runtime: Runtime, content: IndexedContent, limit: number): VitalReading[] {
-  const readings = listGroupsWith(content).flatMap((group) =>
-    runtime.records.list('vitalReading', { group, order: 'newestFirst', limit }),
-  );
-  return sortRecords('vitalReading', readings, 'newestFirst').slice(0, limit);
+  let readings: VitalReading[] = [];
+  for (const group of listGroupsWith(content)) {
+    // Once `limit` readings are found, an older one cannot be in the result.
+    const from = readings[limit - 1]?.takenAt;
+    readings.push(...runtime.records.list('vitalReading', { group, from, order: 'newestFirst', limit }));
+    readings = sortRecords('vitalReading', readings, 'newestFirst').slice(0, limit);
+  }
+  return readings;
 }
 
 /** Returns the symptoms that the patient has lately named in their own words, most recent first. */

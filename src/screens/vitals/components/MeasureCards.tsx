@@ -8,7 +8,7 @@ import { LineChart } from '../../../components/charts/LineChart';
 import { useMeasures } from '../../../contexts/useQuery';
 import type { BloodPressureTrend, Trend } from '../../../domain/vitals/trends';
 import { formatMeasureValue, getUnitLabel } from '../../../i18n/format';
-import { formatBloodPressure } from '../../../i18n/formatVitals';
+import { formatBloodPressure, formatPulse } from '../../../i18n/formatVitals';
 import type { DateRange } from '../../../lib/dates';
 import { formatNumber } from '../../../lib/formatNumbers';
 import { formatDisplayedValue, toDisplayedPoints } from './displayedValues';
@@ -54,14 +54,13 @@ export function BloodPressureCard({ trend, range }: MeasureCardProps<BloodPressu
 export function PulseCard({ trend, range }: MeasureCardProps<Trend>): ReactElement {
   const { t } = useTranslation();
   const title = t('vitals.measures.pulse');
-  const unit = t('vitals.units.pulse');
   const points = trend?.points ?? [];
   return (
     <TrendCard
       title={title}
       icon={Activity}
       tone="vitals"
-      unit={unit}
+      unit={t('vitals.units.pulse')}
       figures={trend}
       valueCount={points.length}
       formatFigure={(pulse) => formatNumber(pulse)}
@@ -72,7 +71,7 @@ export function PulseCard({ trend, range }: MeasureCardProps<Trend>): ReactEleme
         height={COMPACT_CHART_HEIGHT}
         hasTimeOfDay
         minimumValueBounds={PULSE_AXIS_BOUNDS}
-        formatValue={(value) => `${formatNumber(value)} ${unit}`}
+        formatValue={formatPulse}
         series={[{ label: title, tone: 'vitals', points }]}
       />
     </TrendCard>

@@ -9,9 +9,8 @@ import { useMeasures } from '../../../contexts/useQuery';
 import { useDeleteRecord } from '../../../contexts/useWrite';
 import { hasBloodPressure, type VitalReading } from '../../../domain/vitals/reading';
 import { formatMeasure } from '../../../i18n/format';
-import { formatBloodPressure, formatSymptom } from '../../../i18n/formatVitals';
+import { formatBloodPressureWithUnit, formatPulse, formatSymptom } from '../../../i18n/formatVitals';
 import { formatTime } from '../../../lib/formatDates';
-import { formatNumber } from '../../../lib/formatNumbers';
 
 function joinTexts(texts: (string | false | undefined)[], separator = ', '): string {
   return texts.filter(Boolean).join(separator);
@@ -26,11 +25,11 @@ export function ReadingRow({ reading }: { reading: VitalReading }): ReactElement
   const { id, takenAt, pulse, weightKg, tempC, notes, source } = reading;
 
   const mainValues = joinTexts([
-    hasBloodPressure(reading) && `${formatBloodPressure(reading)} ${t('vitals.units.pressure')}`,
+    hasBloodPressure(reading) && formatBloodPressureWithUnit(reading),
     weightKg !== undefined && formatMeasure(weightKg, weight),
   ]);
   const otherValues = joinTexts([
-    pulse !== undefined && `${formatNumber(pulse)} ${t('vitals.units.pulse')}`,
+    pulse !== undefined && formatPulse(pulse),
     tempC !== undefined && formatMeasure(tempC, temperature),
   ]);
   const symptoms = joinTexts(reading.symptoms.map(formatSymptom));

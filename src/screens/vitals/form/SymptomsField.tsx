@@ -9,7 +9,6 @@ import { Button } from '../../../components/Button';
 import { Field } from '../../../components/forms/Field';
 import { TextField } from '../../../components/forms/TextField';
 import { useQuery } from '../../../contexts/useQuery';
-import { MAX_NAME_LENGTH } from '../../../domain/record';
 import type { Severity } from '../../../domain/vitals/reading';
 import { listCommonSymptoms, STANDARD_SYMPTOMS } from '../../../domain/vitals/symptoms';
 import { findProfile } from '../../../services/profile.service';
@@ -47,7 +46,8 @@ export function SymptomsField({ form, ownSymptoms }: SymptomsFieldProps): ReactE
     onChange(symptoms.map((symptom) => (symptom.name === name ? { name, severity } : symptom)));
   }
 
-  function addOwnSymptom(): void {
+  async function addOwnSymptom(): Promise<void> {
+    if (!(await form.trigger('ownSymptom'))) return;
     onChange(addTypedSymptom(symptoms, form.getValues('ownSymptom'), ownSymptoms));
     form.setValue('ownSymptom', '', { shouldDirty: true });
   }
@@ -83,15 +83,14 @@ export function SymptomsField({ form, ownSymptoms }: SymptomsFieldProps): ReactE
             name="ownSymptom"
             label={t('vitals.form.ownSymptom')}
             placeholder={t('vitals.form.ownSymptomPlaceholder')}
-            maxLength={MAX_NAME_LENGTH}
             returnKeyType="done"
-            onSubmitEditing={addOwnSymptom}
+            onSubmitEditing={() => void addOwnSymptom()}
           />
           <Button
             variant="tinted"
             icon={Plus}
             label={t('vitals.form.addOwnSymptom')}
-            onPress={addOwnSymptom}
+            onPress={() => void addOwnSymptom()}
           />
         </View>
       )}
