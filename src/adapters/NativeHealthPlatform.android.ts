@@ -12,6 +12,7 @@ import {
 } from 'react-native-health-connect';
 
 import type { HealthAccess, HealthSample, HealthType, ReadableType } from '../domain/health/sample';
+import { getErrorMessage } from '../lib/errors';
 import type {
   HealthAvailability,
   HealthChanges,
@@ -29,6 +30,11 @@ const STORE_URL = 'market://details?id=com.google.android.apps.healthdata';
 
 function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof Object && 'code' in error && error.code === code;
+}
+
+/** An unknown id and a failed call to the Health Connect app share one error code, so the message decides. */
+function isMissingRecordError(error: unknown): boolean {
+  return hasErrorCode(error, 'UNDERLYING_ERROR') && /invalid uid/i.test(getErrorMessage(error));
 }
 
 export class NativeHealthPlatform implements HealthPlatform {
@@ -73,8 +79,7 @@ export class NativeHealthPlatform implements HealthPlatform {
     try {
       await deleteRecordsByUuids(RECORD_TYPES[type], [], [getClientId(recordId, type)]);
     } catch (error) {
-      // Health Connect reports an id that does not exist as a RemoteException, which has this code.
-      if (!hasErrorCode(error, 'UNDERLYING_ERROR')) throw error;
+      if (!isMissingRecordError(error)) throw error;
     }
   }
 

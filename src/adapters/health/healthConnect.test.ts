@@ -25,8 +25,8 @@ function createWeightRecord(id: string, clientRecordId?: string) {
   return { time: '2027-01-12T12:10:00Z', weight: { inKilograms: 72.4 }, metadata: { id, clientRecordId } };
 }
 
-function createNativeError(code: string) {
-  return Object.assign(new Error(code), { code });
+function createNativeError(code: string, message = code) {
+  return Object.assign(new Error(message), { code });
 }
 
 beforeEach(() => jest.resetAllMocks());
@@ -92,8 +92,15 @@ describe('Health Connect writes', () => {
   });
 
   it('resolves when the record to delete does not exist', async () => {
-    library.deleteRecordsByUuids.mockRejectedValue(createNativeError('UNDERLYING_ERROR'));
+    library.deleteRecordsByUuids.mockRejectedValue(
+      createNativeError('UNDERLYING_ERROR', 'Request contains invalid UID.'),
+    );
     await expect(platform.deleteSample('water', 'r1')).resolves.toBeUndefined();
+  });
+
+  it('rejects when a deletion fails for another reason', async () => {
+    library.deleteRecordsByUuids.mockRejectedValue(createNativeError('UNDERLYING_ERROR', 'Binder died'));
+    await expect(platform.deleteSample('water', 'r1')).rejects.toThrow('Binder died');
   });
 });
 

@@ -53,8 +53,6 @@ export const health = {
     clear: 'Clear this list',
     write: '{{platform}} did not accept this value. It is still in Renday.',
     read: 'Not added, because it is outside what Renday can record.',
-    bloodPressure: '{{systolic}}/{{diastolic}} mmHg',
-    pulse: '{{pulse}} bpm',
   },
   failure: {
     title: 'Sharing is delayed',

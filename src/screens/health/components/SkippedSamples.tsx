@@ -10,7 +10,7 @@ import { useMeasures, useQuery, useToday } from '../../../contexts/useQuery';
 import { useWrite } from '../../../contexts/useWrite';
 import type { HealthSample } from '../../../domain/health/sample';
 import { formatDayAndTime, formatMeasure } from '../../../i18n/format';
-import { formatNumber } from '../../../lib/formatNumbers';
+import { formatBloodPressureWithUnit, formatPulse } from '../../../i18n/formatVitals';
 import { clearSkippedSamples, listSkippedSamples } from '../../../services/health/skippedSamples.service';
 import { useHealthPlatform } from '../useHealthPlatform';
 
@@ -24,13 +24,8 @@ export function SkippedSamples(): ReactElement | null {
   if (skippedSamples.length === 0) return null;
 
   function formatValue(sample: HealthSample): string {
-    if (sample.type === 'bloodPressure') {
-      return t('health.skipped.bloodPressure', {
-        systolic: formatNumber(sample.systolic),
-        diastolic: formatNumber(sample.diastolic),
-      });
-    }
-    if (sample.type === 'pulse') return t('health.skipped.pulse', { pulse: formatNumber(sample.value) });
+    if (sample.type === 'bloodPressure') return formatBloodPressureWithUnit(sample);
+    if (sample.type === 'pulse') return formatPulse(sample.value);
     return formatMeasure(sample.value, measures[sample.type === 'water' ? 'drink' : sample.type]);
   }
 
