@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
 import { Circle, Path } from 'react-native-svg';
 
-import type { LineChartProps, LinePoint } from '../../src/components/charts/chart';
+import type { LineChartProps, LinePoint, LineSeries } from '../../src/components/charts/chart';
 import { DailyBarChart } from '../../src/components/charts/DailyBarChart';
 import { LineChart } from '../../src/components/charts/LineChart';
 import { RuntimeContext } from '../../src/contexts/runtime';
@@ -59,6 +59,16 @@ describe('LineChart', () => {
     await renderLineChart(points);
     const [first, second, last] = listLineCoordinates().slice(-3);
     expect((second!.x - first!.x) / (last!.x - first!.x)).toBeCloseTo(1 / 30);
+  });
+
+  it('changes a reference line at the x of a reading with the same time', async () => {
+    const series: LineSeries[] = [
+      { label: 'Weight', tone: 'accent', style: 'dots', points },
+      { label: 'Target', tone: 'muted', style: 'reference', points: points.slice(1, 2) },
+    ];
+    await renderLineChart([], { series });
+    const [, startX] = /^M(\S+)/.exec(screen.UNSAFE_getByType(Path).props.d)!;
+    expect(Number(startX)).toBeCloseTo(screen.UNSAFE_getAllByType(Circle)[1]!.props.cx, 1);
   });
 
   it('draws two readings at one instant at finite coordinates', async () => {

@@ -109,13 +109,7 @@ function LinePlot({
     >
       {band && (band.low ?? band.high) !== undefined && <Band plot={plot} {...band} />}
       {references.map((item) => (
-        <ReferenceLine
-          key={item.label}
-          plot={plot}
-          steps={item.steps}
-          tone={item.tone}
-          toX={createLinearScale(timeBounds, 0, plot.width)}
-        />
+        <ReferenceLine key={item.label} plot={plot} steps={item.steps} tone={item.tone} toX={toX} />
       ))}
       {dataSeries.map((item) => (
         <SeriesMarks key={item.label} series={item} plot={plot} toX={toX} />
