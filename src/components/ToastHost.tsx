@@ -49,7 +49,7 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
         className="min-h-13 w-full max-w-lg flex-row items-center gap-3 rounded-[26px] bg-foreground pl-5"
       >
         <Icon icon={toast.isError ? CircleAlert : Check} tone="surface" />
-        <Text tone="surface" className="flex-1 py-3 pr-2">
+        <Text tone="surface" className={toast.action ? 'flex-1 py-3' : 'flex-1 py-3 pr-5'}>
           {toast.message}
         </Text>
         {toast.action && (
