@@ -31,3 +31,16 @@ test('finishes a hemodialysis session that was saved with only its pre-weight', 
 
   await expect(page.getByRole('button', { name: /^Last session, UF \+2,150 mL/ })).toBeVisible();
 });
+
+for (const fontScale of [1, 2]) {
+  test(`shows the cloudy prompt and its call button with no scrolling at fontScale ${fontScale}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await openPreview(page, { scenario: 'pd-manual', path: '/dialysis/new', fontScale });
+    await pressControl(page, 'Cloudy', 'radio');
+
+    await expect(page.getByText('Call your care team now')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('button', { name: /^Call / })).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -1,4 +1,4 @@
-import { ACCESS_SITE_PRESETS, type SessionDraft } from '../domain/dialysis/session';
+import { ACCESS_SITE_PRESETS, getEffluentAlert, type SessionDraft } from '../domain/dialysis/session';
 import { calculateUfMl, calculateWeightLossKg } from '../domain/dialysis/ultrafiltration';
 import { formatNumber, formatSignedNumber } from '../lib/formatNumbers';
 import type { Measure } from '../lib/measures';
@@ -40,6 +40,11 @@ export function formatSolution(solution: string): string {
 export function formatAccessSite(accessSite: string): string {
   const preset = ACCESS_SITE_PRESETS.find((candidate) => candidate === accessSite);
   return preset ? t(`dialysis.accessSite.${preset}`) : accessSite;
+}
+
+/** The reason to call the care team, or `undefined` when the effluent gives none. */
+export function formatEffluentReason({ kind, effluent }: SessionDraft): string | undefined {
+  return formatRecorded(getEffluentAlert(kind, effluent), (alert) => t(`dialysis.effluentAlert.${alert}`));
 }
 
 function formatVolumes({ fillMl, drainMl }: SessionDraft): string | undefined {

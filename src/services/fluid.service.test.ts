@@ -1,5 +1,6 @@
 import { createTestRuntime } from '../../test/support/createTestRuntime';
 import { setTimeZone } from '../../test/support/timeZone';
+import { FLUID_OUNCES } from '../lib/measures';
 import { WriteLockedError } from './entitlement.service';
 import { addFluidEntry, getFluidToday, listFluidDays, listRecentFluidDays } from './fluid.service';
 import { getFluidLimitOn, updateProfile } from './profile.service';
@@ -30,6 +31,15 @@ describe('getFluidToday', () => {
   it('counts all 25 hours of the day on which daylight saving ends', () => {
     const runtime = logDrinksAt('2027-11-06T23:59-04:00', '2027-11-07T00:00-04:00', '2027-11-07T23:59-05:00');
     expect(getFluidToday(runtime).totalMl).toBe(200);
+  });
+
+  it.each([
+    [4, 8],
+    [16, 2],
+  ])('totals %i drinks of %i fl oz as exactly 32 fl oz', (drinkCount, ounces) => {
+    const runtime = createTestRuntime({ units: 'imperial' });
+    for (let index = 0; index < drinkCount; index += 1) addFluidEntry(runtime, FLUID_OUNCES.toStored(ounces));
+    expect(getFluidToday(runtime).totalMl).toBe(FLUID_OUNCES.toStored(32));
   });
 
   it('follows midnight in the new time zone after travel', () => {

@@ -1,7 +1,7 @@
 import { groupFluidByDate, sumFluidMl, type FluidEntry, type FluidTotal } from '../domain/fluid/fluid';
 import { toCalendarDate, toInstantRange, type CalendarDate, type DateRange } from '../lib/dates';
 import { getNow, getToday } from './clock.service';
-import { getFluidLimitOn } from './profile.service';
+import { getFluidLimitOn, getMeasures } from './profile.service';
 import { saveRecord } from './records.service';
 import type { Runtime } from './runtime';
 
@@ -20,7 +20,8 @@ export function addFluidEntry(
 }
 
 function createFluidDay(runtime: Runtime, date: CalendarDate, entries: FluidEntry[]): FluidDay {
-  return { date, entries, totalMl: sumFluidMl(entries), limitMl: getFluidLimitOn(runtime, date) };
+  const totalMl = sumFluidMl(entries, getMeasures(runtime).drink);
+  return { date, entries, totalMl, limitMl: getFluidLimitOn(runtime, date) };
 }
 
 function listFluidEntries(runtime: Runtime, range: DateRange): FluidEntry[] {

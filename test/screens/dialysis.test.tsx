@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import type { SessionDraft } from '../../src/domain/dialysis/session';
 import { getLastSession, saveSession } from '../../src/services/dialysis.service';
@@ -81,6 +82,13 @@ describe('dialysis form', () => {
     await openForm();
     await pressControl('Cloudy', 'radio');
     expect(screen.getByText('Call your care team now')).toBeOnTheScreen();
+  });
+
+  it('dismisses the keyboard, which hides the call prompt, when Cloudy is chosen', async () => {
+    await openForm();
+    const dismissSpy = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    await pressControl('Cloudy', 'radio');
+    expect(dismissSpy).toHaveBeenCalled();
   });
 
   it('loads the last values of another kind', async () => {
@@ -204,4 +212,9 @@ it('offers no dialysis action on Home to a patient who is not on dialysis', asyn
   updateProfile(runtime, { modality: 'none' });
   await renderApp({ runtime });
   expect(screen.queryByRole('button', { name: 'Log dialysis' })).not.toBeOnTheScreen();
+});
+
+it('marks a cloudy last exchange on Home', async () => {
+  await renderWithSessions([{ ...EXCHANGE, effluent: 'cloudy' }]);
+  expect(screen.getByRole('button', { name: /^Last exchange.*Cloudy/ })).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { calculateSum, groupBy } from '../../lib/collections';
 import { toCalendarDate, type CalendarDate } from '../../lib/dates';
+import { roundToDecimals } from '../../lib/formatNumbers';
 import type { Bounds, Measure } from '../../lib/measures';
 import { createIntegerSchema, instantSchema, recordSchema } from '../record';
 
@@ -35,8 +36,13 @@ export function isLimitReached(total: Omit<FluidTotal, 'date'>): boolean {
   return total.limitMl !== undefined && total.totalMl >= total.limitMl;
 }
 
-export function sumFluidMl(entries: readonly FluidEntry[]): number {
-  return calculateSum(entries.map((entry) => entry.ml));
+/**
+ * Adds the amounts as `drinkMeasure` displays them. Each 8 fl oz is stored as 237 mL, so the stored values
+ * of four would exceed a limit of 32 fl oz (946 mL).
+ */
+export function sumFluidMl(entries: readonly FluidEntry[], drinkMeasure: Measure): number {
+  const { toDisplay, toStored, displayDecimals } = drinkMeasure;
+  return toStored(calculateSum(entries.map(({ ml }) => roundToDecimals(toDisplay(ml), displayDecimals))));
 }
 
 export function groupFluidByDate(entries: readonly FluidEntry[]): Map<CalendarDate, FluidEntry[]> {

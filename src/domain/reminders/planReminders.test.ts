@@ -14,7 +14,6 @@ function createReminders(offsetsMs: number[]): Reminder[] {
     at: new Date(NOW.getTime() + offsetMs).toISOString(),
     link: '/',
     detailedText: TEXT,
-    privateText: TEXT,
   }));
 }
 

@@ -28,8 +28,8 @@ export interface ReminderMessage {
   link: string;
   /** Shown in the app, and in notifications when "Show details in reminders" is on. */
   detailedText: ReminderText;
-  /** Names no medicine, test or value. */
-  privateText: ReminderText;
+  /** The body while details are hidden. It names no medicine, test or value. Absent means a generic sentence. */
+  privateBody?: string;
   actions?: readonly ReminderAction[];
   /** Passed to the action's handler. */
   data?: ReminderData;

@@ -1,6 +1,7 @@
 export const reminders = {
   title: 'Reminders',
   channelName: 'Reminders',
+  private: { title: 'Renday reminder', body: 'Open Renday to see what is due.' },
   openAppRequest: 'Open Renday to keep your reminders coming.',
   actionFailed: { title: 'That was not saved', body: 'Open Renday to finish.' },
   banner: {
@@ -52,7 +53,6 @@ export const reminders = {
     exchangeTitle: 'Time for an exchange',
     sessionTitle: 'Time for dialysis',
     body: 'Set for {{time}}. Tap to log it.',
-    privateTitle: 'Renday reminder',
     log: 'Log it',
   },
 };

@@ -1,9 +1,13 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { InstantField } from '../../components/forms/DateTimeFields';
 import { NoteField } from '../../components/forms/TextField';
+import { SafetyPrompt } from '../../components/SafetyPrompt';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { useIsStacked } from '../../components/theme';
 import { useMeasures } from '../../contexts/useQuery';
 import { useWrite } from '../../contexts/useWrite';
 import {
@@ -13,13 +17,12 @@ import {
   type SessionDraft,
 } from '../../domain/dialysis/session';
 import { DIALYSIS_KINDS } from '../../domain/profile/profile';
-import { formatSessionUf, joinParts } from '../../i18n/formatDialysis';
+import { formatEffluentReason, formatSessionUf, joinParts } from '../../i18n/formatDialysis';
 import { FormSheetLayout } from '../../layouts/FormSheet.layout';
 import { MissingRecordSheet } from '../../layouts/MissingRecord';
 import { useOpenedRecord } from '../../layouts/useOpenedRecord';
 import { saveSession } from '../../services/dialysis.service';
 import { deleteRecord } from '../../services/records.service';
-import { EffluentPrompt } from './components/EffluentPrompt';
 import { AccessSiteField, EffluentField, SolutionField } from './form/ChoiceFields';
 import { LiveResult } from './form/LiveResult';
 import { getStartLabel } from './form/sessionForm';
@@ -33,11 +36,18 @@ function DialysisForm({ session }: { session: DialysisSession | undefined }): Re
   const runWrite = useWrite();
   const deleteSession = useDeleteSession();
   const { weight } = useMeasures();
+  const isStacked = useIsStacked();
   const { form, draft, copied, unusualValues, changeKind } = useSessionForm(session);
   const { control } = form;
   const { kind } = draft;
   const isFinishing = session?.isUnfinished === true;
   const isEditing = session !== undefined && !isFinishing;
+  const alertReason = formatEffluentReason(draft);
+
+  // The keyboard hides the prompt.
+  useEffect(() => {
+    if (alertReason) Keyboard.dismiss();
+  }, [alertReason]);
 
   function writeSession(values: SessionDraft, message: string): boolean {
     return runWrite({
@@ -80,6 +90,10 @@ function DialysisForm({ session }: { session: DialysisSession | undefined }): Re
           ? { label: t('dialysis.form.finishLater'), onSave: saveUnfinished }
           : undefined
       }
+      notice={
+        // With large text the reason scrolls with the fields, or the prompt would fill the sheet.
+        alertReason ? <SafetyPrompt level="careTeam" reason={isStacked ? undefined : alertReason} /> : null
+      }
       onDelete={session && (() => deleteSession(session.id))}
     >
       {!isFinishing && (
@@ -109,9 +123,8 @@ function DialysisForm({ session }: { session: DialysisSession | undefined }): Re
           isCopied={draft.accessSite !== undefined && draft.accessSite === copied.accessSite}
         />
       )}
-      {/* Above the chips, where it is in view even when they are the last visible row. */}
-      <EffluentPrompt session={draft} />
       <EffluentField control={control} />
+      {isStacked && alertReason ? <Text tone="danger">{alertReason}</Text> : null}
       <NoteField control={control} name="notes" />
     </FormSheetLayout>
   );

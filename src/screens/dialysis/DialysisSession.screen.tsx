@@ -7,17 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { SafetyPrompt } from '../../components/SafetyPrompt';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useNavigator } from '../../contexts/navigator';
 import { useRecord, useToday } from '../../contexts/useQuery';
 import { isHemodialysis } from '../../domain/dialysis/session';
 import { formatDayAndTime } from '../../i18n/format';
+import { formatEffluentReason } from '../../i18n/formatDialysis';
 import { MissingRecordPage } from '../../layouts/MissingRecord';
 import { PageLayout } from '../../layouts/Page.layout';
 import { DetailPaneContext } from '../../layouts/pane';
 import { countDaysBetween, toCalendarDate } from '../../lib/dates';
-import { EffluentPrompt } from './components/EffluentPrompt';
 import { CalculatedFacts, RecordedFacts } from './components/SessionFacts';
 import { SessionResultCard } from './components/SessionResultCard';
 import { useDeleteSession } from './useDeleteSession';
@@ -32,6 +33,7 @@ export function DialysisSessionScreen({ sessionId }: { sessionId: string }): Rea
   if (!session) return <MissingRecordPage title={t('dialysis.detail.title')} />;
 
   const isFromTodayOrYesterday = countDaysBetween(toCalendarDate(session.startAt), today) <= 1;
+  const alertReason = formatEffluentReason(session);
   const openForm = (): void => navigator.open('DialysisForm', { sessionId });
 
   function handleDelete(): void {
@@ -44,7 +46,7 @@ export function DialysisSessionScreen({ sessionId }: { sessionId: string }): Rea
       subtitle={formatDayAndTime(session.startAt, today)}
       action={<IconButton icon={Pencil} requiresWrite label={t('dialysis.edit')} onPress={openForm} />}
     >
-      {isFromTodayOrYesterday && <EffluentPrompt session={session} />}
+      {isFromTodayOrYesterday && alertReason ? <SafetyPrompt level="careTeam" reason={alertReason} /> : null}
       {session.isUnfinished ? (
         <>
           <Banner

@@ -16,11 +16,11 @@ import { DialysisAction } from './components/DialysisAction';
 import { DueReminders } from './components/DueReminders';
 import { FluidCard } from './components/FluidCard';
 import { LastSessionRow } from './components/LastSessionRow';
-import { TransplantCard } from './components/TransplantCard';
-import { NextDoseRow } from './components/NextDoseRow';
-import { NextAppointmentRow } from './components/NextAppointmentRow';
-import { VitalsAction } from './components/VitalsAction';
 import { LatestVitals } from './components/LatestVitals';
+import { NextAppointmentRow } from './components/NextAppointmentRow';
+import { NextDoseRow } from './components/NextDoseRow';
+import { TransplantCard } from './components/TransplantCard';
+import { VitalsAction } from './components/VitalsAction';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();

@@ -12,6 +12,7 @@ import { useQuery } from '../../contexts/useQuery';
 import { useWrite } from '../../contexts/useWrite';
 import type { ReminderText } from '../../domain/reminders/reminder';
 import { SheetLayout } from '../../layouts/Sheet.layout';
+import { getPrivateText } from '../../services/reminders/notificationContent';
 import { setDetailsShown } from '../../services/reminders/reminderDetails.service';
 import { getReminderPlan } from '../../services/reminders/reminderPlan.service';
 
@@ -69,7 +70,7 @@ export function ReminderDetailsSheet(): ReactElement {
       <Text tone="muted">{t('reminders.details.offerMessage')}</Text>
       {example && (
         <>
-          <NotificationPreview label={t('reminders.details.withoutDetails')} text={example.privateText} />
+          <NotificationPreview label={t('reminders.details.withoutDetails')} text={getPrivateText(example)} />
           <NotificationPreview label={t('reminders.details.withDetails')} text={example.detailedText} />
         </>
       )}

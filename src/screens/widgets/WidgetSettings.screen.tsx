@@ -1,10 +1,9 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
+import { ReconcileFailureBanner } from '../../components/ReconcileFailureBanner';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -14,28 +13,12 @@ import { useRuntime } from '../../contexts/runtime';
 import { useQuery } from '../../contexts/useQuery';
 import { WIDGET_NAMES } from '../../domain/widgets/widget';
 import { PageLayout } from '../../layouts/Page.layout';
-import type { Reconciler } from '../../services/reconcile/reconciler';
-import { getReconcileFailure, runReconciler } from '../../services/reconcile/runReconciler';
 import { areDetailsShown } from '../../services/reminders/reminderDetails.service';
 import { watchReconciler } from '../../services/watch/watchReconciler';
 import { widgetReconciler } from '../../services/widgets/widgetReconciler';
 import { getWidgetTimeline } from '../../services/widgets/widgets.service';
 import { WatchSection } from './components/WatchSection';
 import { WidgetPreview } from './components/WidgetPreview';
-
-function FailureBanner({
-  reconciler,
-  title,
-}: {
-  reconciler: Reconciler;
-  title: string;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  const runtime = useRuntime();
-  if (useQuery(getReconcileFailure, reconciler.name) === undefined) return null;
-  const action = { label: t('common.retry'), onPress: () => void runReconciler(runtime, reconciler) };
-  return <Banner isAlert icon={TriangleAlert} tone="warning" title={title} action={action} />;
-}
 
 export function WidgetSettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -46,8 +29,8 @@ export function WidgetSettingsScreen(): ReactElement {
 
   return (
     <PageLayout title={t('widgets.settings.title')} subtitle={t('widgets.settings.subtitle')}>
-      <FailureBanner reconciler={widgetReconciler} title={t('widgets.settings.failed')} />
-      <FailureBanner reconciler={watchReconciler} title={t('watch.failed')} />
+      <ReconcileFailureBanner reconciler={widgetReconciler} title={t('widgets.settings.failed')} />
+      <ReconcileFailureBanner reconciler={watchReconciler} title={t('watch.failed')} />
       <SectionHeader title={t('widgets.settings.preview')} />
       <View className="flex-row flex-wrap gap-3">
         {WIDGET_NAMES.map((name) => (

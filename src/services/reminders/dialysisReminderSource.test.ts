@@ -58,6 +58,12 @@ describe('dialysisReminderSource', () => {
     expect(getNextTime(runtime)).toBe(toInstant('13T18:00'));
   });
 
+  it('cancels a reminder that falls during an unfinished session', () => {
+    const runtime = createRuntime('13T16:00');
+    saveSession(runtime, '13T16:00', { kind: 'clinicHd', isUnfinished: true });
+    expect(getNextTime(runtime)).toBe(toInstant('14T07:00'));
+  });
+
   it('ignores a session that is dated in the future', () => {
     const runtime = createRuntime('20T17:30');
     saveSession(runtime, '20T17:30');

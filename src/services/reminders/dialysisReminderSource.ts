@@ -15,6 +15,9 @@ const DUE_DURATION_MS = 12 * HOUR_MS;
 /** No session that started earlier can end late enough to cancel a reminder that is still due. */
 const SESSION_LOOKBACK_MS = 2 * DAY_MS;
 
+/** The assumed duration of an unfinished session, during which a reminder would log it a second time. */
+const UNFINISHED_DURATION_MS = 4 * HOUR_MS;
+
 /** The end matters because a cycler night is logged in the morning, with the previous evening's start. */
 function findLastSessionEnd(runtime: Runtime, nowMs: number): Date | undefined {
   const session = runtime.records.getNewest('dialysisSession', {
@@ -22,7 +25,9 @@ function findLastSessionEnd(runtime: Runtime, nowMs: number): Date | undefined {
     to: new Date(nowMs + 1).toISOString(),
   });
   if (!session) return undefined;
-  const endMs = Date.parse(session.startAt) + (session.durationMin ?? 0) * MINUTE_MS;
+  const startMs = Date.parse(session.startAt);
+  if (session.isUnfinished) return new Date(startMs + UNFINISHED_DURATION_MS);
+  const endMs = startMs + (session.durationMin ?? 0) * MINUTE_MS;
   // A duration that was copied from the last session can reach past the time of saving.
   return new Date(Math.min(endMs, Date.parse(session.updatedAt)));
 }
@@ -35,7 +40,7 @@ function createReminder(time: Date, title: string): Reminder {
     at: time.toISOString(),
     link: '/dialysis/new',
     detailedText: { title, body },
-    privateText: { title: t('reminders.dialysis.privateTitle'), body },
+    privateBody: body,
   };
 }
 

@@ -1,13 +1,18 @@
 import type { ReminderPlan } from '../../domain/reminders/planReminders';
-import type { ReminderMessage } from '../../domain/reminders/reminder';
+import type { ReminderMessage, ReminderText } from '../../domain/reminders/reminder';
 import { t } from '../../i18n';
 import type { NotificationContent, ScheduledNotification } from '../../ports/Notifications';
 
+export function getPrivateText({ privateBody }: ReminderMessage): ReminderText {
+  return { title: t('reminders.private.title'), body: privateBody ?? t('reminders.private.body') };
+}
+
 export function createNotificationContent(
-  { id, link, detailedText, privateText, actions = [], data = {} }: ReminderMessage,
+  message: ReminderMessage,
   hasDetails: boolean,
 ): NotificationContent {
-  return { id, link, actions, data, ...(hasDetails ? detailedText : privateText) };
+  const { id, link, detailedText, actions = [], data = {} } = message;
+  return { id, link, actions, data, ...(hasDetails ? detailedText : getPrivateText(message)) };
 }
 
 export function createScheduledNotifications(

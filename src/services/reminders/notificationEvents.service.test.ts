@@ -20,7 +20,6 @@ const ALERT: ReminderMessage = {
   kind: 'refill',
   link: '/meds',
   detailedText: TEXT,
-  privateText: TEXT,
 };
 const THREE_TIMES_DAILY = { weekdays: [0, 1, 2, 3, 4, 5, 6], times: ['08:00', '13:00', '20:00'] };
 
@@ -81,6 +80,12 @@ describe('registerNotificationHandler', () => {
     expect(notifications.pending).toHaveLength(60);
   });
 
+  it('updates the widgets before an action resolves', async () => {
+    const { runtime, notifications, firstId } = await setUp();
+    await notifications.press(firstId, 'taken');
+    expect(runtime.ports.widgetHost.timeline).toBeDefined();
+  });
+
   it('shows a notification when an action fails', async () => {
     const { notifications, firstId, handleTaken } = await setUp();
     handleTaken.mockImplementation(() => {
@@ -121,6 +126,13 @@ describe('alerts', () => {
     const { runtime, showSpy } = await setUpShownAlert();
     await reconcileReminders(runtime);
     expect(showSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows generic text for an alert with no privateBody while details are hidden', async () => {
+    const { notifications } = await setUpShownAlert();
+    expect(notifications.shown).toContainEqual(
+      expect.objectContaining({ title: 'Renday reminder', body: 'Open Renday to see what is due.' }),
+    );
   });
 
   it('removes an alert that is no longer listed', async () => {

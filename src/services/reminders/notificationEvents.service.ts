@@ -2,7 +2,9 @@ import { t } from '../../i18n';
 import type { Ports } from '../../ports';
 import type { NotificationEvent } from '../../ports/Notifications';
 import { requestLink } from '../link.service';
+import { runReconciler } from '../reconcile/runReconciler';
 import { getRuntime, type Runtime } from '../runtime';
+import { widgetReconciler } from '../widgets/widgetReconciler';
 import { reconcileReminders } from './reminderReconciler';
 import { REMINDER_SOURCES } from './sources';
 
@@ -37,7 +39,9 @@ async function handleEvent(ports: Ports, event: NotificationEvent): Promise<void
     if (event.type === 'action') await reportFailedAction(ports, event.link);
   }
   // Android can end a background process as soon as this promise settles.
-  if (runtime) await reconcileReminders(runtime);
+  if (!runtime) return;
+  await reconcileReminders(runtime);
+  if (event.type === 'action') await runReconciler(runtime, widgetReconciler);
 }
 
 /** Needs no React tree, and opens the store only when an event arrives. A second call replaces the first. */

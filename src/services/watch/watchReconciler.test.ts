@@ -2,7 +2,7 @@ import { setEntitlement } from '../../../dev/scenarios/entitlement';
 import { createTestRuntime, restartRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
 import { runReconciler } from '../reconcile/runReconciler';
 import { deleteRecord } from '../records.service';
-import { watchReconciler } from './watchReconciler';
+import { registerWatchHandler, watchReconciler } from './watchReconciler';
 
 const DRINK = { entryId: 'drink-1', at: '2027-01-12T15:00:00.000Z', ml: 100, isUndo: false };
 const UNDO = { ...DRINK, isUndo: true };
@@ -25,6 +25,20 @@ it('acknowledges the message together with the new total', async () => {
   await deliver(runtime, 'm1');
   expect(runtime.ports.watchConnection.context).toMatchObject({ totalMl: 100, acknowledgedIds: ['m1'] });
   expect(runtime.ports.watchConnection.inbox.size).toBe(0);
+});
+
+it('accepts a time with no milliseconds, as Swift encodes it', async () => {
+  const runtime = createTestRuntime();
+  await deliver(runtime, 'm1', { ...DRINK, at: '2027-01-12T15:00:00Z' });
+  expect(listEntries(runtime)).toMatchObject([{ at: DRINK.at }]);
+});
+
+it('updates the fluid widget when a drink arrives with no React tree', async () => {
+  const runtime = createTestRuntime();
+  registerWatchHandler(runtime.ports);
+  runtime.ports.watchConnection.receiveMessage('m1', DRINK);
+  await new Promise(setImmediate);
+  expect(runtime.ports.widgetHost.timeline?.[0].cards.FluidToday.headline).toBe('100 mL');
 });
 
 it('imports a duplicate once', async () => {

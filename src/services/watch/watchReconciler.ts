@@ -7,6 +7,7 @@ import { isSetupComplete } from '../profile.service';
 import type { Reconciler } from '../reconcile/reconciler';
 import { runReconciler } from '../reconcile/runReconciler';
 import { findRuntime, type Runtime } from '../runtime';
+import { widgetReconciler } from '../widgets/widgetReconciler';
 import {
   acknowledgedIdsValue,
   applyWatchMessage,
@@ -52,9 +53,11 @@ export const watchReconciler: Reconciler = {
   reconcile: reconcileWatch,
 };
 
+/** Needs no React tree, so it also updates the widgets, which show the same total. */
 export function registerWatchHandler(ports: Ports): void {
   ports.watchConnection.setHandler(() => {
     const runtime = findRuntime(ports);
-    if (runtime) void runReconciler(runtime, watchReconciler);
+    if (!runtime) return;
+    void runReconciler(runtime, watchReconciler).then(() => runReconciler(runtime, widgetReconciler));
   });
 }

@@ -1,10 +1,12 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../../components/Row';
 import { useNavigator } from '../../../contexts/navigator';
 import { useQuery, useToday } from '../../../contexts/useQuery';
+import { getEffluentAlert } from '../../../domain/dialysis/session';
 import { formatDayAndTime } from '../../../i18n/format';
 import { formatSessionUf, joinParts } from '../../../i18n/formatDialysis';
 import { getLastSession } from '../../../services/dialysis.service';
@@ -30,16 +32,22 @@ export function LastSessionRow(): ReactElement {
     );
   }
 
+  const alert = getEffluentAlert(session.kind, session.effluent);
+  const time = formatDayAndTime(session.startAt, today);
   return (
     <Row
-      icon={RefreshCw}
-      tone="dialysis"
+      icon={alert ? TriangleAlert : RefreshCw}
+      tone={alert ? 'danger' : 'dialysis'}
       title={
         session.isUnfinished
           ? t('dialysis.home.unfinished')
           : joinParts([t(`dialysis.home.last.${session.kind}`), formatSessionUf(session)])
       }
-      subtitle={formatDayAndTime(session.startAt, today)}
+      subtitle={
+        alert
+          ? t('dialysis.summary.withStatus', { status: t(`dialysis.effluent.${alert}`), summary: time })
+          : time
+      }
       onPress={() => navigator.open('DialysisSession', { sessionId: session.id })}
     />
   );
