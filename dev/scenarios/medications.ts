@@ -1,5 +1,5 @@
 import { listScheduledDoses, MISSED_AFTER_MS } from '../../src/domain/medications/dose';
-import { EVERY_WEEKDAY, type Medication } from '../../src/domain/medications/medication';
+import { EVERY_WEEKDAY, type Medication, type RegimenVersion } from '../../src/domain/medications/medication';
 import { addCalendarDays, getWeekday, MINUTE_MS, toLocalDate } from '../../src/lib/dates';
 import type { MedicationDetails } from '../../src/services/medications/editMedication.service';
 import type { Scenario } from './scenario';
@@ -8,6 +8,7 @@ type Sample = Pick<Medication, 'name' | 'times'> & Partial<MedicationDetails & P
 
 /** Every sample was last refilled this many days ago. A refill replaces the count before it. */
 const DAYS_SINCE_REFILL = 12;
+const MAX_DAYS_PER_VERSION = 91;
 const MEAL_TIMES = ['08:00', '12:30', '18:30'];
 
 const DAILY_SAMPLES: Sample[] = [
@@ -48,9 +49,10 @@ function listOccasionalSamples({ today, dates }: Scenario): Sample[] {
 function seedDoseEvents(
   { dates, now, isHeavyUse, pickNumber, saveRecord }: Scenario,
   medication: Medication,
+  versions: readonly RegimenVersion[],
 ): void {
   for (const date of dates) {
-    for (const { medication: _, ...dose } of listScheduledDoses(medication, date)) {
+    for (const { medication: _, ...dose } of listScheduledDoses(medication, date, versions)) {
       const scheduledMs = Date.parse(dose.scheduledAt);
       const roll = isHeavyUse ? 40 : pickNumber(1, 40);
       const isPending = now.getTime() < scheduledMs + MISSED_AFTER_MS;
@@ -66,8 +68,17 @@ function seedDoseEvents(
   }
 }
 
+/** Returns the `appliesAfter` of each regimen version, oldest first. A history of two days or more has several. */
+function listVersionStarts({ dates }: Scenario): string[] {
+  const daysPerVersion = Math.min(MAX_DAYS_PER_VERSION, Math.floor(dates.length / 2));
+  return dates
+    .filter((_, index) => index === 0 || (dates.length - index) % daysPerVersion === 0)
+    .map((date) => `${date}T00:00`);
+}
+
 export function seedMedications(scenario: Scenario): void {
-  const { today, dates, isHeavyUse, saveRecord } = scenario;
+  const { today, isHeavyUse, saveRecord } = scenario;
+  const versionStarts = listVersionStarts(scenario);
   const countedAt = toLocalDate(addCalendarDays(today, -DAYS_SINCE_REFILL)).toISOString();
   for (const sample of [
     ...DAILY_SAMPLES,
@@ -79,11 +90,20 @@ export function seedMedications(scenario: Scenario): void {
       perDose: 1,
       days: EVERY_WEEKDAY,
       active: true,
-      appliesAfter: `${dates[0] ?? today}T00:00`,
+      appliesAfter: versionStarts.at(-1) ?? `${today}T00:00`,
       earlierVersions: [],
       countedAt: sample.onHand === undefined ? undefined : countedAt,
       ...sample,
     });
-    seedDoseEvents(scenario, medication);
+    const archived = versionStarts.slice(0, -1).map((appliesAfter, index) =>
+      saveRecord('archivedRegimen', {
+        ...medication,
+        id: `${appliesAfter}@${medication.id}`,
+        medId: medication.id,
+        appliesAfter,
+        dose: medication.dose && index % 2 === 1 ? medication.dose / 2 : medication.dose,
+      }),
+    );
+    seedDoseEvents(scenario, medication, [...archived, medication]);
   }
 }

@@ -69,6 +69,13 @@ describe('Today', () => {
     expect(listDay()).toMatchObject([{ time: '11:00', status: 'taken' }]);
   });
 
+  it('logs one as-needed dose on a double tap', async () => {
+    const { listDay } = await renderMedication('11:00', '/meds', { times: [] });
+    await pressControl('Log a dose, Amlodipine');
+    await pressControl('Log a dose, Amlodipine');
+    expect(listDay()).toHaveLength(1);
+  });
+
   it('adds a refill to the pills left', async () => {
     const { readStock } = await renderMedication('07:30', '/meds', { onHand: 4, refillAt: 5 });
     await pressControl('Refill, Amlodipine');
@@ -119,6 +126,11 @@ describe('a day link', () => {
 
 describe('a medication', () => {
   const LINK = '/meds/medication/:medId';
+
+  it('shows the date of the next dose of an interval', async () => {
+    await renderMedication('09:00', LINK, { days: [4], interval: { weeks: 2, firstDate: '2027-01-21' } });
+    expect(screen.getByText(/Jan 21, 8:00/)).toBeOnTheScreen();
+  });
 
   it('says when new times start tomorrow', async () => {
     await renderMedication('09:00', LINK);

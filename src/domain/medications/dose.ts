@@ -24,10 +24,10 @@ import {
   PER_DOSE_BOUNDS,
   strengthSchema,
   type Medication,
+  type RegimenVersion,
   type Schedule,
   type Strength,
 } from './medication';
-import { listVersions } from './regimenVersions';
 
 export const MISSED_AFTER_MS = 2 * HOUR_MS;
 
@@ -85,9 +85,12 @@ function isScheduledOn({ days, interval }: Schedule, date: CalendarDate): boolea
   return weekIndex >= 0 && weekIndex % interval.weeks === 0;
 }
 
-/** Returns the doses that the schedule puts on `date`, all as pending. */
-export function listScheduledDoses(medication: Medication, date: CalendarDate): Dose[] {
-  const versions = listVersions(medication);
+/** Returns the doses that `versions`, oldest first, put on `date`, all as pending. */
+export function listScheduledDoses(
+  medication: Medication,
+  date: CalendarDate,
+  versions: readonly RegimenVersion[],
+): Dose[] {
   const doses: Dose[] = [];
   versions.forEach((version, index) => {
     const { appliesAfter, active, times, dose, unit, perDose } = version;

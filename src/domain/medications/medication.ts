@@ -7,6 +7,7 @@ import {
   clockTimeSchema,
   createDecimalSchema,
   createIntegerSchema,
+  idSchema,
   instantSchema,
   nameSchema,
   noteSchema,
@@ -69,7 +70,7 @@ export const medicationSchema = recordSchema.extend({
   form: z.enum(DOSAGE_FORMS).default('tablet'),
   note: noteSchema.optional(),
   ...regimenVersionSchema.shape,
-  /** Oldest first. */
+  /** Oldest first. Older versions are `archivedRegimen` records. */
   earlierVersions: z.array(regimenVersionSchema).default([]),
   /** Distinguishes stopped from paused while `active` is false. */
   isStopped: z.boolean().optional(),
@@ -78,6 +79,8 @@ export const medicationSchema = recordSchema.extend({
   countedAt: instantSchema.optional(),
   refillAt: createDecimalSchema(STOCK_BOUNDS).optional(),
 });
+
+export const archivedRegimenSchema = recordSchema.extend({ medId: idSchema, ...regimenVersionSchema.shape });
 
 export type Strength = z.infer<typeof strengthSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;

@@ -16,6 +16,10 @@ export function listVersions(medication: VersionedRegimen): RegimenVersion[] {
   return [...medication.earlierVersions, medication];
 }
 
+export function getOldestVersion(medication: VersionedRegimen): RegimenVersion {
+  return medication.earlierVersions[0] ?? medication;
+}
+
 /** Returns the version that governs the doses right after `now`. */
 function getCurrentVersion(medication: VersionedRegimen, now: Date): RegimenVersion {
   const minute = toLocalDateTime(now);

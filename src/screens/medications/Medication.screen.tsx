@@ -12,9 +12,11 @@ import { Button, IconButton } from '../../components/Button';
 import { FactRow } from '../../components/FactRow';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import { useNavigator } from '../../contexts/navigator';
-import { useQuery, useRecord } from '../../contexts/useQuery';
+import { useQuery, useRecord, useToday } from '../../contexts/useQuery';
 import { getMedicationState, isAsNeeded, type Medication } from '../../domain/medications/medication';
+import { formatDayAndTime } from '../../i18n/format';
 import {
   formatQuantity,
   formatScheduleDays,
@@ -24,6 +26,7 @@ import {
 import { MissingRecordPage } from '../../layouts/MissingRecord';
 import { PageLayout } from '../../layouts/Page.layout';
 import { DetailPaneContext } from '../../layouts/pane';
+import { getNextDose } from '../../services/medications/dose.service';
 import { getStock } from '../../services/medications/stock.service';
 import { StateControls } from './components/StateControls';
 import { StockCard } from './components/StockCard';
@@ -33,14 +36,17 @@ function MedicationPage({ medication }: { medication: Medication }): ReactElemen
   const { t } = useTranslation();
   const navigator = useNavigator();
   const isDetailPane = use(DetailPaneContext);
-  const { logDoseNow, changeState, deleteMedication } = useMedicationActions();
+  const { logDoseNow, changeState, deleteMedication } = useMedicationActions(medication);
   const stock = useQuery(getStock, medication);
+  const nextDose = useQuery(getNextDose, medication.id);
+  const today = useToday();
   const state = getMedicationState(medication);
   const { id: medId, name, perDose, form, note } = medication;
 
-  function handleDelete(): void {
-    if (deleteMedication(medication) && !isDetailPane) navigator.goBack();
-  }
+  // In the detail pane, the next medication takes over the button at once.
+  const handleDelete = useDoubleTapGuard(() => {
+    if (deleteMedication() && !isDetailPane) navigator.goBack();
+  });
 
   return (
     <PageLayout
@@ -64,7 +70,7 @@ function MedicationPage({ medication }: { medication: Medication }): ReactElemen
           action={{
             label: t('medications.detail.resume'),
             requiresWrite: true,
-            onPress: () => changeState(medication, 'active'),
+            onPress: () => changeState('active'),
           }}
         />
       )}
@@ -74,6 +80,12 @@ function MedicationPage({ medication }: { medication: Medication }): ReactElemen
         <FactRow label={t('medications.form.frequency')} value={formatScheduleDays(medication)} />
         {!isAsNeeded(medication) && (
           <FactRow label={t('medications.detail.times')} value={formatScheduleTimes(medication)} />
+        )}
+        {nextDose && (
+          <FactRow
+            label={t('medications.detail.nextDose')}
+            value={formatDayAndTime(nextDose.scheduledAt, today)}
+          />
         )}
         {note ? <FactRow label={t('medications.form.note')} value={note} /> : null}
       </RowGroup>
@@ -95,17 +107,17 @@ function MedicationPage({ medication }: { medication: Medication }): ReactElemen
             )}
             hasChevron={false}
             requiresWrite
-            onPress={() => logDoseNow(medication)}
+            onPress={logDoseNow}
           />
         )}
       </RowGroup>
       {state !== 'stopped' && <StateControls medication={medication} />}
       <Button
-        variant="plain"
+        variant="tinted"
         tone="danger"
         icon={Trash}
         requiresWrite
-        label={t('common.delete')}
+        label={t('medications.detail.delete')}
         onPress={handleDelete}
       />
     </PageLayout>

@@ -1,26 +1,19 @@
 import {
   compareDoses,
   getUnloggedStatus,
-  listScheduledDoses,
   MISSED_AFTER_MS,
   parseDoseId,
   toLoggedDose,
   type Dose,
 } from '../../domain/medications/dose';
-import { INTERVAL_WEEKS_BOUNDS, type Medication } from '../../domain/medications/medication';
-import {
-  addCalendarDays,
-  listDates,
-  toCalendarDate,
-  type CalendarDate,
-  type DateRange,
-  type Instant,
-} from '../../lib/dates';
+import { INTERVAL_WEEKS_BOUNDS, isAsNeeded, type Medication } from '../../domain/medications/medication';
+import { addCalendarDays, listDates, toCalendarDate, type DateRange, type Instant } from '../../lib/dates';
 import { listLapsedPeriods } from '../billing/lapsedPeriods.service';
 import { getNow } from '../clock.service';
 import { getRecord } from '../records.service';
 import type { Runtime } from '../runtime';
 import { listActiveMedications, listMedications } from './medication.service';
+import { listDosesScheduledOn } from './schedule.service';
 
 /** Covers the longest interval between two doses. */
 const NEXT_DOSE_SEARCH_DAYS = 7 * INTERVAL_WEEKS_BOUNDS.max + 2;
@@ -35,8 +28,7 @@ function listDosesOf(runtime: Runtime, medications: readonly Medication[], range
     .flatMap((medication) => {
       const events = runtime.records.list('doseEvent', { ...query, group: medication.id });
       const loggedIds = new Set(events.map(({ id }) => id));
-      const unlogged = dates
-        .flatMap((date) => listScheduledDoses(medication, date))
+      const unlogged = listDosesScheduledOn(runtime, [medication], dates)
         .filter(({ id }) => !loggedIds.has(id))
         .map((dose) => ({ ...dose, status: getUnloggedStatus(dose.scheduledAt, now, lapsedPeriods) }));
       return [...events.map((event) => toLoggedDose(medication, event)), ...unlogged];
@@ -66,21 +58,20 @@ export function hasDoseEvent(runtime: Runtime, doseId: string): boolean {
   return getRecord(runtime, 'doseEvent', doseId) !== undefined;
 }
 
-export function listDosesScheduledOn(medications: readonly Medication[], date: CalendarDate): Dose[] {
-  return medications.flatMap((medication) => listScheduledDoses(medication, date)).sort(compareDoses);
-}
-
-/** Returns the earliest pending dose, which can be up to two hours overdue. */
-export function getNextDose(runtime: Runtime): Dose | undefined {
-  const medications = listActiveMedications(runtime);
+/** Returns the earliest pending dose of `medId`, or of any medication. It can be up to two hours overdue. */
+export function getNextDose(runtime: Runtime, medId?: string): Dose | undefined {
+  const medications = listActiveMedications(runtime).filter(
+    (medication) => (medId === undefined || medication.id === medId) && !isAsNeeded(medication),
+  );
   if (medications.length === 0) return undefined;
 
   const missedUntil = new Date(getNow(runtime).getTime() - MISSED_AFTER_MS).toISOString();
+  const firstDate = toCalendarDate(missedUntil);
   for (let dayOffset = 0; dayOffset < NEXT_DOSE_SEARCH_DAYS; dayOffset++) {
-    const date = addCalendarDays(toCalendarDate(missedUntil), dayOffset);
-    const dose = listDosesScheduledOn(medications, date).find(
-      ({ id, scheduledAt }) => scheduledAt > missedUntil && !hasDoseEvent(runtime, id),
-    );
+    const dose = listDosesScheduledOn(runtime, medications, [addCalendarDays(firstDate, dayOffset)])
+      .filter(({ scheduledAt }) => scheduledAt > missedUntil)
+      .sort(compareDoses)
+      .find(({ id }) => !hasDoseEvent(runtime, id));
     if (dose) return dose;
   }
   return undefined;

@@ -7,8 +7,9 @@ import { listDates, toCalendarDate, type Instant } from '../../lib/dates';
 import { formatTime } from '../../lib/formatDates';
 import { areDetailsShown } from '../reminders/reminderDetails.service';
 import type { Runtime } from '../runtime';
-import { findDose, hasDoseEvent, listDosesScheduledOn } from './dose.service';
+import { findDose, hasDoseEvent } from './dose.service';
 import { listActiveMedications } from './medication.service';
+import { listDosesScheduledOn } from './schedule.service';
 import { getSnoozes } from './snooze.service';
 
 export const DOSE_ID_SEPARATOR = ' ';
@@ -41,10 +42,7 @@ function createReminder(runtime: Runtime, at: Instant, first: Dose, doses: reado
       title: t('medications.reminder.title', { count, name: formatMedicationName(medication, first) }),
       body: t('medications.reminder.body', { time, details }),
     },
-    privateText: {
-      title: t('medications.reminder.privateTitle'),
-      body: t('medications.reminder.privateBody', { count, time }),
-    },
+    privateBody: t('medications.reminder.privateBody', { count, time }),
     actions: listActions(count > 1 && !areDetailsShown(runtime)),
     data: { link, doseIds: doses.map(({ id }) => id).join(DOSE_ID_SEPARATOR) },
   };
@@ -58,17 +56,20 @@ export function listDoseReminders(runtime: Runtime, window: ReminderWindow): Rem
   const [from, to] = [window.from.toISOString(), window.to.toISOString()];
   const isInWindow = (at: Instant): boolean => at >= from && at < to;
   const snoozes = getSnoozes(runtime);
-  const onTime = listDates({ start: toCalendarDate(from), end: toCalendarDate(to) })
-    .flatMap((date) => listDosesScheduledOn(medications, date))
-    .filter(({ id, scheduledAt }) => isInWindow(scheduledAt) && !snoozes[id] && !hasDoseEvent(runtime, id));
+  const dates = listDates({ start: toCalendarDate(from), end: toCalendarDate(to) });
+  const onTime = listDosesScheduledOn(runtime, medications, dates).filter(
+    ({ id, scheduledAt }) => isInWindow(scheduledAt) && !snoozes[id] && !hasDoseEvent(runtime, id),
+  );
   const snoozed = Object.entries(snoozes)
     .filter(([, until]) => isInWindow(until))
     .flatMap(([doseId]) => findDose(runtime, doseId) ?? [])
-    .filter((dose) => dose.medication.active && !isLogged(dose))
-    .sort(compareDoses);
+    .filter((dose) => dose.medication.active && !isLogged(dose));
 
   const getRingTime = ({ id, scheduledAt }: Dose): Instant => snoozes[id] ?? scheduledAt;
-  const groups = groupBy([...onTime, ...snoozed], (dose) => `${dose.scheduledAt}/${getRingTime(dose)}`);
+  const groups = groupBy(
+    [...onTime, ...snoozed].sort(compareDoses),
+    (dose) => `${dose.scheduledAt}/${getRingTime(dose)}`,
+  );
   return [...groups.values()].flatMap((doses) =>
     doses[0] ? [createReminder(runtime, getRingTime(doses[0]), doses[0], doses)] : [],
   );

@@ -1,5 +1,6 @@
 import { setUpMedication, TEST_DATE } from '../../../test/support/medications';
 import { EVERY_WEEKDAY } from '../../domain/medications/medication';
+import { deleteRecord } from '../records.service';
 import { listDoses } from './dose.service';
 import { setMedicationState, updateMedication } from './editMedication.service';
 
@@ -58,6 +59,13 @@ describe('updateMedication', () => {
     setTime('09:00');
     updateMedication(runtime, medId, { times: ['08:00'] });
     expect(listDay()).toMatchObject([{ time: '08:00' }]);
+  });
+
+  it('restores a medication that was deleted while its form was open', () => {
+    const { runtime, medId } = setUpMedication();
+    deleteRecord(runtime, 'medication', medId);
+    updateMedication(runtime, medId, { name: 'Norvasc' });
+    expect(runtime.records.list('medication')).toMatchObject([{ name: 'Norvasc' }]);
   });
 
   it('adds no version for a new name', () => {

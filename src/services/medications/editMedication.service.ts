@@ -11,6 +11,7 @@ import { getNow } from '../clock.service';
 import { getRecord, saveRecord } from '../records.service';
 import type { Runtime } from '../runtime';
 import { listMedicationDoses } from './dose.service';
+import { archiveEndedVersions } from './schedule.service';
 import { getCountTime } from './stock.service';
 
 export interface MedicationDetails
@@ -48,9 +49,11 @@ type MedicationChanges = Partial<MedicationDetails & Pick<Medication, 'active' |
 
 /** Changes only later doses. An `onHand` key in `changes` saves a new count, or with `undefined` removes it. */
 export function updateMedication(runtime: Runtime, medId: string, changes: MedicationChanges): Medication {
-  const medication = getRecord(runtime, 'medication', medId);
-  if (!medication) throw new Error(`no medication has id ${medId}`);
+  // Sync can delete the medication while its form is open. The edit is later, so it restores the record.
+  const stored = runtime.records.getVersion('medication', medId);
+  if (!stored) throw new Error(`no medication has id ${medId}`);
 
+  const medication = { ...stored, earlierVersions: archiveEndedVersions(runtime, stored) };
   const updated = { ...medication, ...changes };
   if ('onHand' in changes) {
     updated.countedAt = changes.onHand === undefined ? undefined : getCountTime(runtime, medId);

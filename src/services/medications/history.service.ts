@@ -5,6 +5,7 @@ import type { CalendarDate, DateRange } from '../../lib/dates';
 import type { Runtime } from '../runtime';
 import { listDoses, listMedicationDoses } from './dose.service';
 import { listMedications } from './medication.service';
+import { getStartDate } from './schedule.service';
 
 export interface DoseHistory {
   totals: DoseCounts;
@@ -17,7 +18,7 @@ export interface DoseHistory {
 /** Returns the first date that can have a dose, or `undefined` with no medications. */
 export function findFirstDoseDate(runtime: Runtime): CalendarDate | undefined {
   return listMedications(runtime)
-    .map((medication) => (medication.earlierVersions[0] ?? medication).appliesAfter.slice(0, 10))
+    .map((medication) => getStartDate(runtime, medication))
     .sort()[0];
 }
 

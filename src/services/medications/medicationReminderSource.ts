@@ -23,10 +23,7 @@ function listRefillAlerts(runtime: Runtime): ReminderMessage[] {
         kind: 'refill',
         link: `/meds/medication/${medication.id}`,
         detailedText: { title: formatLowStockTitle(medication.name, stock), body: formatStock(stock) },
-        privateText: {
-          title: t('medications.reminder.privateTitle'),
-          body: t('medications.reminder.privateRefillBody'),
-        },
+        privateBody: t('medications.reminder.privateRefillBody'),
       },
     ];
   });

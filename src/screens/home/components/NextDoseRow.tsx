@@ -1,11 +1,12 @@
 import Pill from 'lucide-react-native/icons/pill';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { useFormIcon } from '../../../components/medications/useFormIcon';
 import { useLogDoses } from '../../../components/medications/useLogDoses';
 import { Row } from '../../../components/Row';
+import { useDoubleTapGuard } from '../../../components/useDoubleTapGuard';
 import { useNavigator } from '../../../contexts/navigator';
 import { useQuery, useToday } from '../../../contexts/useQuery';
 import type { Dose } from '../../../domain/medications/dose';
@@ -15,20 +16,11 @@ import { formatTime } from '../../../lib/formatDates';
 import { getNextDose, isDoseDue } from '../../../services/medications/dose.service';
 import { listMedications } from '../../../services/medications/medication.service';
 
-/** The following dose takes over the button at once, so a double tap would mark both. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
-
 function MarkTakenButton({ dose }: { dose: Dose }): ReactElement {
   const { t } = useTranslation();
   const logDoses = useLogDoses();
-  const lastPressMs = useRef(-Infinity);
-
-  function handlePress(): void {
-    const pressMs = performance.now();
-    if (pressMs - lastPressMs.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastPressMs.current = pressMs;
-    logDoses([dose], 'taken');
-  }
+  // The following dose takes over the button at once, so a double tap would mark both.
+  const handlePress = useDoubleTapGuard(() => logDoses([dose], 'taken'));
 
   const label = t('medications.dose.markTaken');
   return (

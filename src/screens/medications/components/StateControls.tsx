@@ -12,7 +12,7 @@ import { useMedicationActions } from '../useMedicationActions';
 
 export function StateControls({ medication }: { medication: Medication }): ReactElement {
   const { t } = useTranslation();
-  const { changeState } = useMedicationActions();
+  const { changeState } = useMedicationActions(medication);
   return (
     <Card>
       <Text variant="secondary">{t('medications.detail.stateHint')}</Text>
@@ -24,7 +24,7 @@ export function StateControls({ medication }: { medication: Medication }): React
             className="grow"
             requiresWrite
             label={t('medications.detail.pause')}
-            onPress={() => changeState(medication, 'paused')}
+            onPress={() => changeState('paused')}
           />
         )}
         <Button
@@ -33,7 +33,7 @@ export function StateControls({ medication }: { medication: Medication }): React
           className="grow"
           requiresWrite
           label={t('medications.detail.stop')}
-          onPress={() => changeState(medication, 'stopped')}
+          onPress={() => changeState('stopped')}
         />
       </View>
     </Card>

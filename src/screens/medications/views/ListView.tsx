@@ -30,7 +30,7 @@ function MedicationRow({
   selectItem,
 }: MedicationWithStock & DetailSelection): ReactElement {
   const { t } = useTranslation();
-  const { deleteMedication } = useMedicationActions();
+  const { deleteMedication } = useMedicationActions(medication);
   const icon = useFormIcon(medication.form);
   const shownStock = medication.active ? stock : undefined;
   const lowLabel = shownStock?.isLow ? t('medications.stock.lowShort') : undefined;
@@ -46,7 +46,7 @@ function MedicationRow({
       spokenValue={lowLabel}
       isSelected={medication.id === selectedId}
       onPress={() => selectItem(medication.id)}
-      onDelete={() => deleteMedication(medication)}
+      onDelete={deleteMedication}
     />
   );
 }

@@ -45,7 +45,7 @@ function NoDosesToday(): ReactElement {
 
 function AsNeededRow({ medication }: { medication: Medication }): ReactElement {
   const { t } = useTranslation();
-  const { logDoseNow } = useMedicationActions();
+  const { logDoseNow } = useMedicationActions(medication);
   const icon = useFormIcon(medication.form);
   const label = t('medications.dose.logNow');
   return (
@@ -61,7 +61,7 @@ function AsNeededRow({ medication }: { medication: Medication }): ReactElement {
           requiresWrite
           label={label}
           accessibleName={t('medications.dose.actionName', { action: label, name: medication.name })}
-          onPress={() => logDoseNow(medication)}
+          onPress={logDoseNow}
         />
       }
     />
