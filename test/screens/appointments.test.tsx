@@ -121,6 +121,16 @@ describe('appointment form', () => {
     expect(screen.getByText(/^Calendar access is turned off/)).toBeOnTheScreen();
   });
 
+  it('saves no mirror when the access prompt is denied', async () => {
+    const { records } = await renderPrepared('/appointments/new', ({ ports }) => {
+      ports.calendar.promptAnswer = 'denied';
+    });
+    await pressControl('Add to my calendar', 'switch');
+    await pressControl('None', 'radio');
+    await pressControl('Save');
+    expect(records.list('appointment')).toMatchObject([{ mirror: false }]);
+  });
+
   it('books a checklist item', async () => {
     await renderPrepared('/transplant/checklist/item', ({ records }) =>
       records.save('checklistItem', createChecklistItem()),

@@ -67,7 +67,7 @@ export const appointments = {
     before: '{{offset}} before',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
-    privateTitle: 'Appointment reminder',
+    privateBody: 'Appointment: {{time}}',
   },
   calendar: {
     title: 'Calendar',

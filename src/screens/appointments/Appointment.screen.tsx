@@ -4,6 +4,7 @@ import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../../components/Button';
+import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import { useNavigator } from '../../contexts/navigator';
 import { useRecord } from '../../contexts/useQuery';
 import type { Appointment } from '../../domain/appointments/appointment';
@@ -22,9 +23,10 @@ function DeleteButtons({ appointment }: { appointment: Appointment }): ReactElem
   const isDetailPane = use(DetailPaneContext);
   const deleteAppointment = useDeleteAppointment();
 
-  function handleDelete(scope: SeriesScope): void {
+  // In the detail pane, the next appointment takes over the buttons at once.
+  const handleDelete = useDoubleTapGuard((scope: SeriesScope) => {
     if (deleteAppointment(appointment, scope) && !isDetailPane) navigator.goBack();
-  }
+  });
 
   return (
     <>

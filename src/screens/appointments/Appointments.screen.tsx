@@ -63,7 +63,7 @@ export function AppointmentsScreen(): ReactElement {
   const emptyKind = hasAny ? period : 'all';
 
   return (
-    <TwoPaneLayout detail={selectedId && <AppointmentScreen key={selectedId} appointmentId={selectedId} />}>
+    <TwoPaneLayout detail={selectedId && <AppointmentScreen appointmentId={selectedId} />}>
       <ListLayout
         title={t('appointments.title')}
         action={<IconButton variant="solid" {...addProps} />}

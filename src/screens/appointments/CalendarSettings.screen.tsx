@@ -49,7 +49,7 @@ export function CalendarSettingsScreen(): ReactElement {
         {access !== 'granted' && (
           <Button
             label={t(access === 'denied' ? 'common.openSettings' : 'appointments.calendar.allow')}
-            onPress={requestAccess}
+            onPress={() => void requestAccess()}
           />
         )}
       </Card>

@@ -8,8 +8,8 @@ import { getCalendarAccess, requestCalendarAccess } from '../../services/appoint
 
 interface CalendarAccessControl {
   access: CalendarAccess;
-  /** Shows the system prompt or, after a denial, the system settings. */
-  requestAccess(): void;
+  /** Shows the system prompt or, after a denial, the system settings. Never rejects. */
+  requestAccess(): Promise<CalendarAccess>;
 }
 
 export function useCalendarAccess(): CalendarAccessControl {
@@ -17,10 +17,11 @@ export function useCalendarAccess(): CalendarAccessControl {
   const runtime = useRuntime();
   const access = useQuery(getCalendarAccess);
 
-  function requestAccess(): void {
-    requestCalendarAccess(runtime).catch(() =>
+  async function requestAccess(): Promise<CalendarAccess> {
+    await requestCalendarAccess(runtime).catch(() =>
       showToast(runtime, { message: t('appointments.calendar.accessFailed'), isError: true }),
     );
+    return getCalendarAccess(runtime);
   }
 
   return { access, requestAccess };

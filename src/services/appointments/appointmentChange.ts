@@ -4,12 +4,8 @@ import { assertWritable } from '../entitlement.service';
 import type { Reconciler } from '../reconcile/reconciler';
 import type { Runtime } from '../runtime';
 
-/** A write-ahead journal. It holds a change to several records until all of them are written. */
-const pendingChangeValue = defineDeviceValue(
-  'pendingAppointmentChange',
-  appointmentChangeSchema.optional(),
-  undefined,
-);
+/** An undo log. It holds the inverse of a change to several records until all of them are written. */
+const rollbackValue = defineDeviceValue('appointmentRollback', appointmentChangeSchema.optional(), undefined);
 
 function writeRecords({ records, changes }: Runtime, { saved, deletedIds }: AppointmentChange): void {
   changes.runBatch(() => {
@@ -18,12 +14,12 @@ function writeRecords({ records, changes }: Runtime, { saved, deletedIds }: Appo
   });
 }
 
-/** It needs no write check, because the change passed one before it was journaled. */
-function finishPendingChange(runtime: Runtime): void {
-  const change = runtime.deviceState.get(pendingChangeValue);
-  if (!change) return;
-  writeRecords(runtime, change);
-  runtime.deviceState.set(pendingChangeValue, undefined);
+/** An interrupted change was never confirmed to the patient, who may enter it again, so none of it is kept. */
+function rollBackInterruptedChange(runtime: Runtime): void {
+  const inverse = runtime.deviceState.get(rollbackValue);
+  if (!inverse) return;
+  writeRecords(runtime, inverse);
+  runtime.deviceState.set(rollbackValue, undefined);
 }
 
 function invertChange({ records }: Runtime, { saved, deletedIds }: AppointmentChange): AppointmentChange {
@@ -36,22 +32,22 @@ function invertChange({ records }: Runtime, { saved, deletedIds }: AppointmentCh
 
 /**
  * Writes the change that `planChange` returns, and returns the change that undoes it. `planChange` runs after
- * any interrupted change has been finished, so it never reads half of a series.
+ * any interrupted change has been rolled back, so it never reads half of a series.
  */
 export function commitChange(runtime: Runtime, planChange: () => AppointmentChange): AppointmentChange {
   assertWritable(runtime);
-  finishPendingChange(runtime);
+  rollBackInterruptedChange(runtime);
   const change = appointmentChangeSchema.parse(planChange());
   const inverse = invertChange(runtime, change);
-  if (change.saved.length + change.deletedIds.length > 1) runtime.deviceState.set(pendingChangeValue, change);
+  if (change.saved.length + change.deletedIds.length > 1) runtime.deviceState.set(rollbackValue, inverse);
   writeRecords(runtime, change);
-  runtime.deviceState.set(pendingChangeValue, undefined);
+  runtime.deviceState.set(rollbackValue, undefined);
   return inverse;
 }
 
-/** Finishes a change that a crash or a full disk interrupted. */
+/** Rolls back a change that a crash or a full disk interrupted. */
 export const appointmentChangeReconciler: Reconciler = {
   name: 'appointmentChange',
-  topics: [],
-  reconcile: async (runtime) => finishPendingChange(runtime),
+  topics: [rollbackValue.key],
+  reconcile: async (runtime) => rollBackInterruptedChange(runtime),
 };

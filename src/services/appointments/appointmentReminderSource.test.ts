@@ -34,11 +34,9 @@ describe('appointmentReminderSource', () => {
     expect(listReminders(runtime, '2027-01-14T00:00', '2027-01-15T00:00')).toEqual([]);
   });
 
-  it('leaves the title and location out of privateText', () => {
-    expect(listReminders(createRuntimeWithVisit(24 * 60))[0]?.privateText).toEqual({
-      title: 'Appointment reminder',
-      body: expect.stringMatching(/^Tomorrow, 10:30\sAM$/),
-    });
+  it('leaves the title and location out of privateBody', () => {
+    const [reminder] = listReminders(createRuntimeWithVisit(24 * 60));
+    expect(reminder?.privateBody).toMatch(/^Appointment: Tomorrow, 10:30\sAM$/);
   });
 
   it('stops listing a reminder once its appointment has ended', () => {

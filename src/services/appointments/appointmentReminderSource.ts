@@ -22,7 +22,7 @@ function createReminder({ id, title, startAt, location }: Appointment, time: Dat
     at: time.toISOString(),
     link: getAppointmentLink(id),
     detailedText: { title, body: location ? `${startText}, ${location.split('\n')[0]}` : startText },
-    privateText: { title: t('appointments.reminder.privateTitle'), body: startText },
+    privateBody: t('appointments.reminder.privateBody', { time: startText }),
   };
 }
 

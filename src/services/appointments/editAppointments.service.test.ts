@@ -117,7 +117,8 @@ describe.each([
     name: 'adding a series',
     write: ({ runtime }: Series) =>
       saveAppointment(runtime, {
-        id: 'added',
+        // Each opening of the form has its own id.
+        id: runtime.ports.idGenerator.createId(),
         fields: createAppointmentFields('2027-01-23T09:00'),
         rule: { weekdays: [6], until: '2027-01-30' },
       }),
@@ -151,11 +152,11 @@ describe.each([
     }
   }
 
-  it('leaves all of the change or none of it after a restart', async () => {
+  it('leaves none of the change after a restart', async () => {
     for (const series of interruptEachWrite()) {
       const runtime = restartRuntime(series.runtime);
       await appointmentChangeReconciler.reconcile(runtime);
-      expect([ORIGINAL, expected]).toContainEqual(listStarts(runtime));
+      expect(listStarts(runtime)).toEqual(ORIGINAL);
     }
   });
 

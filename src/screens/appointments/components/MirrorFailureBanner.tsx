@@ -1,24 +1,16 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components/Banner';
-import { useRuntime } from '../../../contexts/runtime';
-import { useQuery } from '../../../contexts/useQuery';
-import { hasMirrorFailed, reconcileCalendar } from '../../../services/appointments/calendarReconciler';
+import { ReconcileFailureBanner } from '../../../components/ReconcileFailureBanner';
+import { calendarReconciler } from '../../../services/appointments/calendarReconciler';
 
-export function MirrorFailureBanner(): ReactElement | null {
+export function MirrorFailureBanner(): ReactElement {
   const { t } = useTranslation();
-  const runtime = useRuntime();
-  if (!useQuery(hasMirrorFailed)) return null;
   return (
-    <Banner
-      isAlert
-      icon={TriangleAlert}
-      tone="warning"
+    <ReconcileFailureBanner
+      reconciler={calendarReconciler}
       title={t('appointments.calendar.failureTitle')}
       message={t('appointments.calendar.failureMessage')}
-      action={{ label: t('common.retry'), onPress: () => void reconcileCalendar(runtime) }}
     />
   );
 }

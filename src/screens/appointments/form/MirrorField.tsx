@@ -15,9 +15,9 @@ export function MirrorField({ form }: FormProps): ReactElement {
   const { access, requestAccess } = useCalendarAccess();
   const isDenied = access === 'denied';
 
-  function setMirror(isOn: boolean): void {
+  async function setMirror(isOn: boolean): Promise<void> {
     field.onChange(isOn);
-    if (isOn && access === 'undetermined') requestAccess();
+    if (isOn && access === 'undetermined') field.onChange((await requestAccess()) === 'granted');
   }
 
   return (
@@ -29,7 +29,7 @@ export function MirrorField({ form }: FormProps): ReactElement {
         )}
         isOn={field.value && !isDenied}
         isDisabled={isDenied}
-        onChange={setMirror}
+        onChange={(isOn) => void setMirror(isOn)}
         className="px-0"
       />
       {isDenied && (
@@ -37,7 +37,7 @@ export function MirrorField({ form }: FormProps): ReactElement {
           variant="plain"
           className="self-start px-0"
           label={t('common.openSettings')}
-          onPress={requestAccess}
+          onPress={() => void requestAccess()}
         />
       )}
     </View>
