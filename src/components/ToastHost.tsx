@@ -1,3 +1,4 @@
+import { cn } from 'heroui-native/utils';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactElement } from 'react';
@@ -10,6 +11,7 @@ import { getToast, hideToast } from '../contexts/toast';
 import { useQuery } from '../contexts/useQuery';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsStacked } from './theme';
 import { Touchable } from './Touchable';
 
 /** The toast's height plus half a button. */
@@ -22,6 +24,7 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
   const runtime = useRuntime();
   const toast = useQuery(getToast);
   const window = useWindowDimensions();
+  const isStacked = useIsStacked();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
@@ -46,17 +49,23 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
     >
       <View
         role="status"
-        className="min-h-13 w-full max-w-lg flex-row items-center gap-3 rounded-[26px] bg-foreground pl-5"
+        className={cn(
+          'min-h-13 w-full max-w-lg rounded-[26px] bg-foreground pl-5',
+          !isStacked && 'flex-row items-center gap-3',
+        )}
       >
-        <Icon icon={toast.isError ? CircleAlert : Check} tone="surface" />
-        <Text tone="surface" className={toast.action ? 'flex-1 py-3' : 'flex-1 py-3 pr-5'}>
+        {!isStacked && <Icon icon={toast.isError ? CircleAlert : Check} tone="surface" />}
+        <Text
+          tone="surface"
+          className={cn('py-3', !isStacked && 'flex-1', (isStacked || !toast.action) && 'pr-5')}
+        >
           {toast.message}
         </Text>
         {toast.action && (
           <Touchable
             label={toast.action.label}
             onPress={toast.action.onPress}
-            className="justify-center self-stretch px-5"
+            className={cn('justify-center px-5', isStacked ? 'self-end pb-3' : 'self-stretch')}
           >
             <Text variant="label" tone="surface">
               {toast.action.label}
