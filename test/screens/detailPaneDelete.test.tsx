@@ -15,8 +15,8 @@ describe('a double tap on Delete in the detail pane of a tablet', () => {
     addTestMedication(runtime, { name: 'Sevelamer' });
     await renderApp({ runtime, link: '/meds' });
     await pressControl('My meds', 'radio');
-    await pressControl('Delete medication');
-    await pressControl('Delete medication');
+    await pressControl('Delete');
+    await pressControl('Delete');
     expect(runtime.records.list('medication')).toMatchObject([{ name: 'Sevelamer' }]);
   });
 

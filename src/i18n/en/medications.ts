@@ -109,7 +109,6 @@ export const medications = {
     stateHint: 'Pausing or stopping ends the reminders and keeps the history.',
     inactiveMessage: 'No reminders. The history is kept.',
     changed: { active: '{{name}} resumed', paused: '{{name}} paused', stopped: '{{name}} stopped' },
-    delete: 'Delete medication',
     deleted: '{{name}} and its history deleted',
   },
   history: {

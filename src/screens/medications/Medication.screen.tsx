@@ -117,7 +117,7 @@ function MedicationPage({ medication }: { medication: Medication }): ReactElemen
         tone="danger"
         icon={Trash}
         requiresWrite
-        label={t('medications.detail.delete')}
+        label={t('common.delete')}
         onPress={handleDelete}
       />
     </PageLayout>

@@ -4,6 +4,7 @@ import { yieldToEventLoop } from '../../lib/slices';
 import type { Reconciler } from '../reconcile/reconciler';
 import type { Runtime } from '../runtime';
 import { getTombstoneCutoff } from '../storage.service';
+import { getSyncLagMs } from '../sync/syncState';
 
 /** Both are grouped by `medId`. */
 const HISTORY_COLLECTIONS = ['doseEvent', 'archivedRegimen'] as const;
@@ -19,9 +20,11 @@ export function belongsToDeletedMedication(runtime: Runtime, record: StoredRecor
   return 'medId' in record && getDeletionTime(runtime, String(record.medId)) !== undefined;
 }
 
+/** Measured at the last sync, because another device can have undone the deletion since then. */
 function hasDeletionExpired(runtime: Runtime, medId: string): boolean {
   const deletedAt = getDeletionTime(runtime, medId);
-  return deletedAt !== undefined && deletedAt <= getTombstoneCutoff(runtime);
+  if (deletedAt === undefined) return false;
+  return Date.parse(deletedAt) <= Date.parse(getTombstoneCutoff(runtime)) - getSyncLagMs(runtime);
 }
 
 /**
