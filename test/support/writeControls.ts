@@ -77,11 +77,11 @@ const HOME_AND_LOGS: ScreenControls[] = [
   {
     route: 'LabDetail',
     params: { testId: 'zinc' },
-    controls: ['Add Zinc result', /^Unit and range/, /^Jan 5, 2027/],
+    controls: ['Add Zinc result', /^Unit and range/, /^Delete this test/, /^Jan 5, 2027/],
     row: /^Jan 5, 2027/,
   },
   { route: 'LabResult', params: { resultId: 'result' }, controls: ['Save', 'Delete'] },
-  { route: 'LabTest', params: { testId: 'zinc' }, controls: ['Save', 'Delete'] },
+  { route: 'LabTest', params: { testId: 'zinc' }, controls: ['Save'] },
   { route: 'LabDraw', steps: ['Add another test'], controls: ['Create your own test'] },
 ];
 
