@@ -12,7 +12,12 @@ function calculateChecksum(bytes: Uint8Array, seed = 0): number {
 }
 
 function applyKey(bytes: Uint8Array, key: Uint8Array): Uint8Array {
-  return bytes.map((byte, index) => byte ^ (key[index % key.length] ?? 0));
+  const { length } = bytes;
+  const keyLength = key.length;
+  const result = new Uint8Array(length);
+  for (let index = 0; index < length; index += 1)
+    result[index] = (bytes[index] ?? 0) ^ (key[index % keyLength] ?? 0);
+  return result;
 }
 
 /** Not secure. It rejects a wrong key or damaged data as AES-GCM does, and runs on Hermes, which has no Web Crypto. */

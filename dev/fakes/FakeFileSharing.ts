@@ -55,9 +55,9 @@ export class FakeFileSharing implements FileSharing {
     return this.behavior === 'cancel' ? undefined : this.fileToPick;
   }
 
-  async removeTemporaryFiles(cutoff: Date): Promise<void> {
+  async removeTemporaryFiles(cutoff?: Date): Promise<void> {
     for (const [uri, { createdAt }] of this.temporaryFiles) {
-      if (createdAt < cutoff) this.temporaryFiles.delete(uri);
+      if (!cutoff || createdAt < cutoff) this.temporaryFiles.delete(uri);
     }
   }
 

@@ -1,5 +1,6 @@
 import { pressControl, typeText } from '../support/preview';
 import type { ScreenState } from '../support/screenStates';
+import { turnOnSync } from '../support/sync';
 
 const SETTINGS = { path: '/settings', scenario: 'new-patient' } as const;
 
@@ -19,6 +20,16 @@ export const states: ScreenState[] = [
     prepare: (page) => page.getByText('Version').scrollIntoViewIfNeeded(),
   },
   { name: 'settings-erase', ...SETTINGS, prepare: (page) => pressControl(page, /^Erase all data/) },
+  {
+    name: 'settings-erase-synced',
+    ...SETTINGS,
+    prepare: async (page) => {
+      await pressControl(page, /^Private sync/);
+      await turnOnSync(page);
+      await pressControl(page, 'Back');
+      await pressControl(page, /^Erase all data/);
+    },
+  },
   { name: 'settings-accessibility', ...SETTINGS, path: '/settings/accessibility' },
   { name: 'settings-licenses', ...SETTINGS, path: '/settings/licenses' },
   {

@@ -109,9 +109,9 @@ describe('removeTemporaryFiles', () => {
     expect(pdf.exists).toBe(isKept);
   });
 
-  it('removes an export', async () => {
+  it('removes every export when there is no cutoff', async () => {
     const { uri } = createOutgoingFile();
-    await fileSharing.removeTemporaryFiles(new Date('2100-01-01'));
+    await fileSharing.removeTemporaryFiles();
     expect(new File(uri).exists).toBe(false);
   });
 });

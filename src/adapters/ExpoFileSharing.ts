@@ -84,12 +84,12 @@ export class ExpoFileSharing implements FileSharing {
     return { name: asset.name, sizeBytes: copy.size, readText: () => copy.text() };
   }
 
-  async removeTemporaryFiles(cutoff: Date): Promise<void> {
+  async removeTemporaryFiles(cutoff?: Date): Promise<void> {
     const entries = TEMPORARY_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name))
       .filter((directory) => directory.exists)
       .flatMap((directory) => directory.list());
     for (const entry of entries) {
-      if ((entry.info().modificationTime ?? 0) < cutoff.getTime()) entry.delete();
+      if (!cutoff || (entry.info().modificationTime ?? 0) < cutoff.getTime()) entry.delete();
     }
   }
 }

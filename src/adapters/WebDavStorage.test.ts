@@ -13,6 +13,31 @@ const UNPREFIXED_LISTING = `<multistatus xmlns="DAV:"><response>
 <href>https://cloud.example.com/My%20Files/Renday/a-1.renday</href>
 <propstat><prop><getcontentlength b:dt="int">42</getcontentlength></prop></propstat></response></multistatus>`;
 
+/** The directory has no size, and `href` has percent-encoding and an entity. */
+const NEXTCLOUD_LISTING = `<?xml version="1.0"?>
+<d:multistatus xmlns:d="DAV:" xmlns:s="http://sabredav.org/ns" xmlns:oc="http://owncloud.org/ns">
+ <d:response>
+  <d:href>/remote.php/dav/files/sam%40example.com/R&amp;D/Renday/</d:href>
+  <d:propstat><d:prop><d:getcontentlength/></d:prop><d:status>HTTP/1.1 404 Not Found</d:status></d:propstat>
+ </d:response>
+ <d:response>
+  <d:href>/remote.php/dav/files/sam%40example.com/R&amp;D/Renday/a-1.renday</d:href>
+  <d:propstat>
+   <d:prop><d:getcontentlength>42</d:getcontentlength></d:prop><d:status>HTTP/1.1 200 OK</d:status>
+  </d:propstat>
+ </d:response>
+</d:multistatus>`;
+
+/** The directory has a size, and a file of another app has an escaped name. */
+const NGINX_LISTING = `<D:multistatus xmlns:D="DAV:">
+<D:response><D:href>/Renday/</D:href>
+<D:propstat><D:prop><D:getcontentlength>4096</D:getcontentlength></D:prop></D:propstat></D:response>
+<D:response><D:href>/Renday/Copy%20of%20a-1.renday</D:href>
+<D:propstat><D:prop><D:getcontentlength>7</D:getcontentlength></D:prop></D:propstat></D:response>
+<D:response><D:href>/Renday/a-1.renday</D:href>
+<D:propstat><D:prop><D:getcontentlength>42</D:getcontentlength></D:prop></D:propstat></D:response>
+</D:multistatus>`;
+
 function createFetch(statuses: number[], body = '') {
   return jest.fn(
     async (_url: string, _init: RequestInit) =>
@@ -55,12 +80,26 @@ it('sends nothing to an HTTP address', async () => {
 });
 
 it.each([
-  ['prefixed', APACHE_LISTING],
-  ['unprefixed', UNPREFIXED_LISTING],
-])('lists the files of a %s response', async (_style, xml) => {
+  ['Apache or Synology', APACHE_LISTING],
+  ['Nextcloud', NEXTCLOUD_LISTING],
+  ['nginx', NGINX_LISTING],
+  ['a server with no namespace prefix', UNPREFIXED_LISTING],
+])('lists the files in the response of %s', async (_style, xml) => {
   expect(await openDirectory(createFetch([207], xml)).listFiles()).toEqual([
     { name: 'a-1.renday', byteCount: 42 },
   ]);
+});
+
+it('creates a missing directory and lists it again', async () => {
+  const fetchUrl = createFetch([404, 201, 207], APACHE_LISTING);
+  await openDirectory(fetchUrl).listFiles();
+  expect(fetchUrl.mock.calls.map(([, { method }]) => method)).toEqual(['PROPFIND', 'MKCOL', 'PROPFIND']);
+});
+
+it('does not report an empty directory when a proxy answers every request with 404', async () => {
+  await expect(openDirectory(createFetch([404, 404])).listFiles()).rejects.toMatchObject({
+    reason: 'badAddress',
+  });
 });
 
 it('rejects a truncated listing', async () => {

@@ -23,7 +23,8 @@ const METHOD_HEADERS: Partial<Record<Method, Record<string, string>>> = {
   PUT: { 'Content-Type': 'application/octet-stream' },
 };
 
-// Namespace prefixes differ between servers. The app's file names need no XML or URL escaping.
+// Namespace prefixes differ between servers. The app's file names have only characters that XML and URLs leave
+// unescaped, and the connection test fails on a server whose listing these patterns cannot read.
 const RESPONSE_END_PATTERN = /<\/(?:[\w.-]+:)?response\s*>/;
 const LISTING_END_PATTERN = /<\/(?:[\w.-]+:)?multistatus\s*>/;
 const FILE_NAME_PATTERN = /\/([\w.-]+)\s*<\/(?:[\w.-]+:)?href\s*>/;
@@ -64,9 +65,10 @@ class WebDavDirectory implements RemoteDirectory {
   ) {}
 
   async listFiles(): Promise<RemoteFile[]> {
-    const response = await this.sendRequest('PROPFIND', '', PROPFIND_BODY);
-    assertStatus(response, [207, 404]);
-    return response.status === 404 ? [] : parseListing(new TextDecoder().decode(response.content));
+    const response = await this.sendRequestInDirectory('PROPFIND', '', PROPFIND_BODY);
+    // A reverse proxy answers 404 while the server is down. Read as empty, that would upload every record again.
+    assertStatus(response, [207]);
+    return parseListing(new TextDecoder().decode(response.content));
   }
 
   async readFile(name: string): Promise<Uint8Array | undefined> {
@@ -76,17 +78,25 @@ class WebDavDirectory implements RemoteDirectory {
   }
 
   async createFile(name: string, content: Uint8Array): Promise<void> {
-    let response = await this.sendRequest('PUT', name, content);
-    // For a missing directory Apache answers 409 and rclone 404. For an existing one, MKCOL gets 405 or 201.
-    if (response.status === 404 || response.status === 409) {
-      assertStatus(await this.sendRequest('MKCOL', ''), [201, 405]);
-      response = await this.sendRequest('PUT', name, content);
-    }
-    assertStatus(response, [200, 201, 204]);
+    assertStatus(await this.sendRequestInDirectory('PUT', name, content), [200, 201, 204]);
   }
 
   async deleteFile(name: string): Promise<void> {
     assertStatus(await this.sendRequest('DELETE', name), [200, 202, 204, 404]);
+  }
+
+  /** Like `sendRequest`, but creates a missing directory and then repeats the request. */
+  private async sendRequestInDirectory(
+    method: Method,
+    name: string,
+    body: string | Uint8Array,
+  ): Promise<WebDavResponse> {
+    const response = await this.sendRequest(method, name, body);
+    // For a missing directory Apache answers PUT with 409 and rclone with 404.
+    if (response.status !== 404 && response.status !== 409) return response;
+    // For an existing directory, MKCOL gets 405 or 201.
+    assertStatus(await this.sendRequest('MKCOL', ''), [201, 405]);
+    return this.sendRequest(method, name, body);
   }
 
   private async sendRequest(

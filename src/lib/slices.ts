@@ -1,3 +1,5 @@
+import { assertNotAborted } from './abort';
+
 /** Receives the completed share of a long task, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
@@ -14,14 +16,18 @@ export function splitIntoSlices<Item>(items: readonly Item[], sliceSize = RECORD
   );
 }
 
-/** Calls `processSlice` for each slice in order, and lets the UI render and handle touches before each call. */
+/**
+ * Calls `processSlice` for each slice in order, and lets the UI render and handle touches between two calls.
+ * Rejects before the next call once `signal` is aborted.
+ */
 export async function processSlices<Slice>(
   slices: readonly Slice[],
   processSlice: (slice: Slice) => void,
-  onProgress?: ProgressListener,
+  { onProgress, signal }: { onProgress?: ProgressListener; signal?: AbortSignal },
 ): Promise<void> {
   for (const [index, slice] of slices.entries()) {
-    await yieldToEventLoop();
+    if (index > 0) await yieldToEventLoop();
+    assertNotAborted(signal);
     processSlice(slice);
     onProgress?.((index + 1) / slices.length);
   }

@@ -31,6 +31,6 @@ export interface FileSharing {
   saveFile(file: OutgoingFile): Promise<'saved' | 'canceled'>;
   /** Resolves to `undefined` on cancel. */
   pickFile(): Promise<PickedFile | undefined>;
-  /** Removes the exports, printed PDFs and picked copies that were last written before `cutoff`. */
-  removeTemporaryFiles(cutoff: Date): Promise<void>;
+  /** Removes the exports, printed PDFs and picked copies that were last written before `cutoff`, or all of them. */
+  removeTemporaryFiles(cutoff?: Date): Promise<void>;
 }

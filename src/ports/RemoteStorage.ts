@@ -12,7 +12,7 @@ export interface RemoteFile {
 
 /** The app's flat directory in the patient's storage. Each method has a timeout and rejects with a `SyncError`. */
 export interface RemoteDirectory {
-  /** Returns no file when the directory does not exist. */
+  /** Creates the directory if needed. */
   listFiles(): Promise<RemoteFile[]>;
   /** Returns `undefined` when the file does not exist. */
   readFile(name: string): Promise<Uint8Array | undefined>;

@@ -1,6 +1,7 @@
 import { DRINK } from '../../test/support/backup';
 import { createTestRuntime, restartRuntime, type TestRuntime } from '../../test/support/createTestRuntime';
 import { reconcileCalendar } from './appointments/calendarReconciler';
+import { prepareExport } from './backup/export.service';
 import { getEntitlement } from './entitlement.service';
 import { eraseAllData } from './erase.service';
 import { addFluidEntry } from './fluid.service';
@@ -58,6 +59,13 @@ describe('eraseAllData', () => {
       runtime.ports.keyValueStore.remainingWriteCount = Infinity;
       expect([0, 2]).toContain(restartRuntime(runtime).records.listReferences().length);
     }
+  });
+
+  it('removes a temporary export that was just written', async () => {
+    const runtime = createTestRuntime();
+    await prepareExport(runtime);
+    await eraseAllData(runtime);
+    expect(runtime.ports.fileSharing.temporaryFiles.size).toBe(0);
   });
 
   it('cancels the pending reminders', async () => {

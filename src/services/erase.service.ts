@@ -41,6 +41,7 @@ async function clearDeviceSurfaces(runtime: Runtime): Promise<void> {
     runReconciler(runtime, widgetReconciler),
     runReconciler(runtime, watchReconciler),
     discardWatchArrivals(runtime),
+    runtime.ports.fileSharing.removeTemporaryFiles(),
   ]);
 }
 

@@ -5,6 +5,7 @@ import { getAppearance } from '../../src/services/appearance.service';
 import { findProfile, getFluidLimitOn } from '../../src/services/profile.service';
 import { createTestRuntime, restartRuntime, type TestRuntimeOptions } from '../support/createTestRuntime';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
+import { joinDevice, saveDrink } from '../support/syncDevices';
 
 const getRow = (name: string) => screen.getByRole('button', { name });
 
@@ -124,6 +125,22 @@ describe('Erase all data', () => {
     const runtime = await openRow(/^Erase all data/);
     await pressControl('Export a copy first');
     expect(runtime.ports.fileSharing.deliveredFiles).toHaveLength(1);
+  });
+
+  it('shows the recovery code that it is about to remove', async () => {
+    await renderApp({ runtime: await joinDevice(new Map()), link: '/settings' });
+    await pressControl(/^Erase all data/);
+    await pressControl('Show the recovery code');
+    expect(screen.getByRole('button', { name: 'Copy code' })).toBeOnTheScreen();
+  });
+
+  it('warns of the changes that the synced copy lacks', async () => {
+    const runtime = await joinDevice(new Map());
+    runtime.ports.remoteStorage.connection.mode = 'unreachable';
+    saveDrink(runtime, 'drink');
+    await renderApp({ runtime, link: '/settings' });
+    await pressControl(/^Erase all data/);
+    expect(screen.getByText('1 change has not been synced yet')).toBeOnTheScreen();
   });
 
   it('returns to the welcome step, also while lapsed', async () => {

@@ -35,8 +35,16 @@ export function createSampleRuntime() {
     drainMl: 1850,
     ufMl: -150,
   });
+  const medication = records.list('medication')[0]!;
+  records.save('archivedRegimen', {
+    ...medication,
+    id: `2026-12-01T09:00@${medication.id}`,
+    medId: medication.id,
+    appliesAfter: '2026-12-01T09:00',
+    perDose: 0.5,
+  });
   records.save('medication', {
-    ...records.list('medication')[0]!,
+    ...medication,
     id: 'inactive',
     name: 'Warfarin',
     active: false,

@@ -21,15 +21,13 @@ export function toSyncRecord(collection: string, record: StoredRecord): SyncReco
 export class WinningVersions {
   private readonly versions = new Map<string, SyncRecord>();
 
-  constructor(syncRecords: readonly SyncRecord[] = []) {
-    this.addAll(syncRecords);
+  add(syncRecord: SyncRecord): void {
+    const { collection, record } = syncRecord;
+    if (this.isWinner(syncRecord)) this.versions.set(`${collection}/${record.id}`, syncRecord);
   }
 
   addAll(syncRecords: readonly SyncRecord[]): void {
-    for (const syncRecord of syncRecords) {
-      const { collection, record } = syncRecord;
-      if (this.isWinner(syncRecord)) this.versions.set(`${collection}/${record.id}`, syncRecord);
-    }
+    syncRecords.forEach((syncRecord) => this.add(syncRecord));
   }
 
   isWinner({ collection, record }: SyncRecord): boolean {

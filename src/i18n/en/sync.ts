@@ -30,6 +30,8 @@ export const sync = {
     never: 'Not yet',
     waitingChanges: 'Changes waiting',
     none: 'None',
+    unsent_one: '{{count}} change has not been synced yet',
+    unsent_other: '{{count}} changes have not been synced yet',
     syncNow: 'Sync now',
     fix: 'Fix',
     fixName: 'Fix the connection',
@@ -129,8 +131,6 @@ export const sync = {
     title: 'Turn off sync?',
     message:
       'Your records stay on this device, and the encrypted copy stays in your storage. This device forgets the app password and the recovery code, so make sure you have the code.',
-    waiting_one: '{{count}} change has not been sent yet',
-    waiting_other: '{{count}} changes have not been sent yet',
     confirm: 'Turn off',
     keep: 'Keep syncing',
     done: 'Sync is off',

@@ -6,16 +6,19 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { PointList } from '../../components/PointList';
+import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { useNavigator } from '../../contexts/navigator';
 import { useRuntime } from '../../contexts/runtime';
 import { showToast } from '../../contexts/toast';
 import { SheetLayout } from '../../layouts/Sheet.layout';
 import { eraseAllData } from '../../services/erase.service';
+import { EraseSyncWarnings } from './components/EraseSyncWarnings';
 
 const EFFECTS = [
   { key: 'removed', icon: Trash, tone: 'danger' },
@@ -66,13 +69,19 @@ export function EraseDataSheet(): ReactElement {
           message: t(`settings.erase.${key}.message`),
         }))}
       />
-      <Button
-        variant="tinted"
-        icon={FileDown}
-        label={t('settings.erase.exportFirst')}
-        isDisabled={isErasing}
-        onPress={() => navigator.open('ExportData')}
-      />
+      <EraseSyncWarnings />
+      <View className="gap-2">
+        <Button
+          variant="tinted"
+          icon={FileDown}
+          label={t('settings.erase.exportFirst')}
+          isDisabled={isErasing}
+          onPress={() => navigator.open('ExportData')}
+        />
+        <Text variant="secondary" className="text-center">
+          {t('settings.erase.exportHint')}
+        </Text>
+      </View>
       <Toggle
         className="px-1"
         label={t('settings.erase.acknowledge')}

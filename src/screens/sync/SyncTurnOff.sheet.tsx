@@ -1,17 +1,14 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
+import { UnsentChangesBanner } from '../../components/backup/UnsentChangesBanner';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useNavigator } from '../../contexts/navigator';
 import { useRuntime } from '../../contexts/runtime';
 import { showToast } from '../../contexts/toast';
-import { useQuery } from '../../contexts/useQuery';
 import { SheetLayout } from '../../layouts/Sheet.layout';
 import { disconnectSync } from '../../services/sync/connection.service';
-import { getSyncStatus } from '../../services/sync/sync.service';
 import { FailureBanner } from './components/FailureBanner';
 import { useSyncAction } from './useSyncAction';
 
@@ -20,7 +17,6 @@ export function SyncTurnOffSheet(): ReactElement {
   const runtime = useRuntime();
   const navigator = useNavigator();
   const { failure, runAction } = useSyncAction();
-  const waitingChangeCount = useQuery(getSyncStatus)?.waitingChangeCount ?? 0;
 
   async function turnOffSync(): Promise<boolean> {
     await disconnectSync(runtime);
@@ -44,13 +40,7 @@ export function SyncTurnOffSheet(): ReactElement {
       }
     >
       <Text tone="muted">{t('sync.turnOff.message')}</Text>
-      {waitingChangeCount > 0 && (
-        <Banner
-          icon={CloudUpload}
-          tone="warning"
-          title={t('sync.turnOff.waiting', { count: waitingChangeCount })}
-        />
-      )}
+      <UnsentChangesBanner />
       <FailureBanner reason={failure} />
     </SheetLayout>
   );

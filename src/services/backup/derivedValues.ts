@@ -1,5 +1,6 @@
 import { DERIVED_MARKER, toExportedStock } from '../../domain/backup/exportedRecord';
-import { getUnloggedStatus, listScheduledDoses } from '../../domain/medications/dose';
+import { getLabRange } from '../../domain/labs/flags';
+import { getUnloggedStatus } from '../../domain/medications/dose';
 import type { Medication } from '../../domain/medications/medication';
 import { TRANSPLANT_ID } from '../../domain/transplant/transplant';
 import { listDates, type CalendarDate } from '../../lib/dates';
@@ -8,8 +9,10 @@ import type { CollectionName, RecordOf } from '../../storage/collections';
 import { listLapsedPeriods } from '../billing/lapsedPeriods.service';
 import { getNow, getToday } from '../clock.service';
 import { getEntitlement } from '../entitlement.service';
+import { getLabModality } from '../labs/labTests.service';
 import { findFirstDoseDate } from '../medications/history.service';
 import { listMedications } from '../medications/medication.service';
+import { listDosesScheduledOn } from '../medications/schedule.service';
 import { getStock } from '../medications/stock.service';
 import type { Runtime } from '../runtime';
 import { isSyncEnabled } from '../sync/connection.service';
@@ -39,8 +42,7 @@ function listMissedDoses(
 ): object[] {
   const now = getNow(runtime);
   const lapsedPeriods = listLapsedPeriods(runtime);
-  return dates
-    .flatMap((date) => medications.flatMap((medication) => listScheduledDoses(medication, date)))
+  return listDosesScheduledOn(runtime, medications, dates)
     .filter(({ id }) => runtime.records.getVersionUncached('doseEvent', id)?.deletedAt !== null)
     .filter(({ scheduledAt }) => getUnloggedStatus(scheduledAt, now, lapsedPeriods) === 'missed')
     .map(({ medication, ...dose }) => ({ ...dose, medId: medication.id, status: 'missed' }));
@@ -56,6 +58,7 @@ function listMissedDoseReaders(runtime: Runtime): SliceReader[] {
 }
 
 const DERIVED_FIELDS: { [Name in CollectionName]?: (runtime: Runtime, record: RecordOf<Name>) => object } = {
+  labTest: (runtime, test) => (test.usesDefaultRange ? getLabRange(test, getLabModality(runtime)) : {}),
   medication: (runtime, medication) =>
     toExportedStock(medication.onHand, getStock(runtime, medication)?.pillsLeft),
   profile: (runtime) => ({ cloudSync: isSyncEnabled(runtime) }),

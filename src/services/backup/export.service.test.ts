@@ -72,6 +72,12 @@ describe('prepareExport', () => {
     expect((await exportRecords(runtime)).fluidEntry).toEqual([]);
   });
 
+  it('omits the doses of a deleted medication', async () => {
+    const runtime = createMedicationHistory();
+    runtime.records.delete('medication', runtime.records.list('medication')[0]!.id);
+    expect((await exportRecords(runtime)).doseEvent).toEqual([]);
+  });
+
   it('skips an unreadable record and keeps the others', async () => {
     const runtime = createTestRuntime();
     runtime.records.save('fluidEntry', DRINK);

@@ -6,6 +6,7 @@ import type { RecordReference } from '../../storage/ChangeQueue';
 import { COLLECTION_NAMES } from '../../storage/collections';
 import { SCHEMA_VERSION } from '../../storage/migrations';
 import { getNow, getToday } from '../clock.service';
+import { belongsToDeletedMedication } from '../medications/deletedHistory.service';
 import type { Runtime } from '../runtime';
 import {
   addDerivedFields,
@@ -24,11 +25,12 @@ export interface PreparedExport {
   recordCount: number;
 }
 
-/** Skips deleted and unreadable records. */
+/** Skips deleted and unreadable records, and the history of a deleted medication. */
 function readRecords(runtime: Runtime, references: readonly RecordReference[]): object[] {
   return references.flatMap(({ name, id }) => {
     const record = runtime.records.getVersionUncached(name, id);
-    return record?.deletedAt === null ? [addDerivedFields(runtime, name, record)] : [];
+    const isExported = record?.deletedAt === null && !belongsToDeletedMedication(runtime, record);
+    return isExported ? [addDerivedFields(runtime, name, record)] : [];
   });
 }
 
@@ -65,7 +67,7 @@ export async function prepareExport(
       writer.writeRecords(name, records);
       recordCount += records.filter((record) => !isDerivedRecord(record)).length;
     },
-    onProgress,
+    { onProgress },
   );
   writer.endFile();
 

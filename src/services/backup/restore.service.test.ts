@@ -2,19 +2,23 @@ import {
   createExportText,
   DRINK,
   EXPORTED_AT,
+  exportToText,
   listAllRecords,
   planFromText,
   PROFILE,
   restoreFromText,
 } from '../../../test/support/backup';
+import { createSampleRuntime } from '../../../test/support/createSampleRuntime';
 import { createTestRuntime, restartRuntime } from '../../../test/support/createTestRuntime';
+import { setEntitlement } from '../../../dev/scenarios/entitlement';
 import { getEntitlement, trialStartValue, WriteLockedError } from '../entitlement.service';
+import { purgeDeletedHistory } from '../medications/deletedHistory.service';
 import { findProfile, isSetupComplete, updateProfile } from '../profile.service';
 import { reconcileReminders } from '../reminders/reminderReconciler';
 import { setDetailsShown } from '../reminders/reminderDetails.service';
 import { purgeTombstones } from '../storage.service';
 import { isSyncEnabled } from '../sync/connection.service';
-import { canRestore } from './restore.service';
+import { applyRestore, canRestore } from './restore.service';
 
 const TEXT = createExportText({ profile: [PROFILE], fluidEntry: [DRINK, { ...DRINK, id: 'second' }] });
 
@@ -61,6 +65,35 @@ describe('merging', () => {
     expect(findProfile(runtime)?.displayName).toBe('Alex Kim');
   });
 
+  it('keeps the allergies of a replaced profile when the file has none', async () => {
+    const runtime = createTestRuntime();
+    updateProfile(runtime, { allergies: 'Latex' });
+    await restoreFromText(runtime, TEXT);
+    expect(findProfile(runtime)).toMatchObject({ displayName: 'Alex Kim', allergies: 'Latex' });
+  });
+
+  it('takes the blood type from the profile of a later setup', async () => {
+    const runtime = createFreshInstall();
+    await restoreFromText(runtime, TEXT);
+    const laterProfile = {
+      ...PROFILE,
+      displayName: 'Later',
+      bloodType: 'O-',
+      createdAt: '2027-01-11T00:00:00Z',
+    };
+    await restoreFromText(runtime, createExportText({ profile: [laterProfile] }));
+    expect(findProfile(runtime)).toMatchObject({ displayName: 'Alex Kim', bloodType: 'O-' });
+  });
+
+  it('does not bring back allergies that were removed from the same profile', async () => {
+    const runtime = createFreshInstall();
+    const text = createExportText({ profile: [{ ...PROFILE, allergies: 'Latex' }] });
+    await restoreFromText(runtime, text);
+    updateProfile(runtime, { allergies: undefined });
+    await restoreFromText(runtime, text);
+    expect(findProfile(runtime)?.allergies).toBeUndefined();
+  });
+
   it('keeps a later edit of the same profile', async () => {
     const runtime = createFreshInstall();
     await restoreFromText(runtime, TEXT);
@@ -104,6 +137,30 @@ describe('a record that was deleted after the export', () => {
     runtime.ports.clock.setNow('2027-03-01T12:00:00Z');
     purgeTombstones(runtime);
     expect((await planFromText(runtime, TEXT)).deletedRecords).toMatchObject([{ record: { id: DRINK.id } }]);
+  });
+
+  it('keeps an edit that brought it back after the plan was made', async () => {
+    const runtime = createRuntimeWithDeletedDrink();
+    const plan = await planFromText(runtime, TEXT);
+    runtime.records.save('fluidEntry', { ...DRINK, ml: 300 });
+    await applyRestore(runtime, plan, { shouldUndelete: true });
+    expect(runtime.records.get('fluidEntry', DRINK.id)?.ml).toBe(300);
+  });
+
+  it('returns with its doses when it is a medication whose history was purged', async () => {
+    const runtime = createSampleRuntime();
+    const { records } = runtime;
+    const text = await exportToText(runtime);
+    const expectedCount = records.list('doseEvent').length;
+    records.list('medication').forEach(({ id }) => records.delete('medication', id));
+    runtime.ports.clock.setNow('2027-03-01T12:00:00Z');
+    setEntitlement(runtime.ports, 'active');
+    await purgeDeletedHistory(runtime);
+    purgeTombstones(runtime);
+
+    await restoreFromText(runtime, text, { shouldUndelete: true });
+    await purgeDeletedHistory(runtime);
+    expect(records.list('doseEvent')).toHaveLength(expectedCount);
   });
 });
 

@@ -36,6 +36,13 @@ export function canRestore(runtime: Runtime): boolean {
   return acceptsAnyFile(runtime) || runtime.deviceState.get(unfinishedRestoreValue) !== undefined;
 }
 
+/** Compares with the store again, because sync can have changed the record since the plan was made. */
+function restoreRecord({ records }: Runtime, { name, record }: PlannedRecord, shouldUndelete: boolean): void {
+  if (records.merge(name, record)) return;
+  // `save` assigns a new `updatedAt`, so the record also wins over its tombstone on synced devices.
+  if (shouldUndelete && records.getVersionOrMarker(name, record.id)?.deletedAt) records.save(name, record);
+}
+
 /**
  * Merges the plan's records by last-write-wins. Each record is written whole, so after a failure the same plan,
  * or a new plan for the same file, completes the restore without duplicates.
@@ -45,31 +52,24 @@ export async function applyRestore(
   plan: RestorePlan,
   { shouldUndelete = false, onProgress }: RestoreOptions = {},
 ): Promise<void> {
-  const { records, deviceState, changes } = runtime;
+  const { deviceState, changes } = runtime;
   const isResuming = deviceState.get(unfinishedRestoreValue) === plan.exportedAt;
   if (!isResuming && !acceptsAnyFile(runtime)) throw new WriteLockedError();
 
-  const mergeRecord =
-    ({ name, record }: PlannedRecord) =>
-    () =>
-      records.merge(name, record);
-  // `save` assigns a new `updatedAt`, so the record also wins over its tombstone on synced devices.
-  const undeleteRecord =
-    ({ name, record }: PlannedRecord) =>
-    () =>
-      records.save(name, record);
-  const writes: (() => unknown)[] = [
-    ...plan.newerRecords.filter(({ name }) => name !== 'profile').map(mergeRecord),
-    ...(shouldUndelete ? plan.deletedRecords.map(undeleteRecord) : []),
+  const plannedRecords = [
+    // A medication must exist again before its doses are stored, or `purgeDeletedHistory` could remove them.
+    ...(shouldUndelete ? plan.deletedRecords : []),
+    ...plan.newerRecords.filter(({ name }) => name !== 'profile'),
     // The profile ends setup, so a new phone stays on the welcome step until every other record is stored.
-    ...plan.newerRecords.filter(({ name }) => name === 'profile').map(mergeRecord),
+    ...plan.newerRecords.filter(({ name }) => name === 'profile'),
   ];
 
   deviceState.set(unfinishedRestoreValue, plan.exportedAt);
   await processSlices(
-    splitIntoSlices(writes),
-    (slice) => changes.runBatch(() => slice.forEach((write) => write())),
-    onProgress,
+    splitIntoSlices(plannedRecords),
+    (slice) =>
+      changes.runBatch(() => slice.forEach((planned) => restoreRecord(runtime, planned, shouldUndelete))),
+    { onProgress },
   );
   if (isSetupComplete(runtime)) persistTrialStart(runtime);
   deviceState.set(unfinishedRestoreValue, undefined);

@@ -5,6 +5,8 @@ import {
   parseExportFile,
   type ExportFile,
 } from '../../domain/backup/exportFile';
+import { combineProfiles } from '../../domain/profile/combineProfiles';
+import type { Profile } from '../../domain/profile/profile';
 import type { Instant } from '../../lib/dates';
 import { processSlices, splitIntoSlices, yieldToEventLoop, type ProgressListener } from '../../lib/slices';
 import type { PickedFile } from '../../ports/FileSharing';
@@ -15,6 +17,7 @@ import {
   type RecordOf,
 } from '../../storage/collections';
 import { migrateRecord, SCHEMA_VERSION } from '../../storage/migrations';
+import { findProfile } from '../profile.service';
 import type { Runtime } from '../runtime';
 import { ENTITLEMENT_COLLECTION } from './derivedValues';
 
@@ -70,14 +73,27 @@ function parseFileEntry({ name, position, exported }: FileEntry, schemaVersion: 
   };
 }
 
-function addToPlan({ records }: Runtime, plan: RestorePlan, planned: PlannedRecord): void {
-  const { name, record } = planned;
+/** Returns the profile that the device has after the restore. */
+function resolveProfile(runtime: Runtime, fileProfile: Profile): Profile {
+  const ownProfile = findProfile(runtime);
+  return !ownProfile || runtime.records.canMerge('profile', fileProfile)
+    ? combineProfiles(fileProfile, ownProfile)
+    : combineProfiles(ownProfile, fileProfile);
+}
+
+function addToPlan(runtime: Runtime, plan: RestorePlan, planned: PlannedRecord): void {
+  const { records } = runtime;
+  const { name } = planned;
+  let { record } = planned;
   // Restore never deletes, so a tombstone in a file has no effect.
   if (record.deletedAt !== null) return;
   plan.recordCounts.set(name, (plan.recordCounts.get(name) ?? 0) + 1);
-  if (name === 'profile' && 'displayName' in record) plan.displayName = record.displayName;
+  if (name === 'profile' && 'displayName' in record) {
+    plan.displayName = record.displayName;
+    record = resolveProfile(runtime, record);
+  }
 
-  if (records.canMerge(name, record)) plan.newerRecords.push(planned);
+  if (records.canMerge(name, record)) plan.newerRecords.push({ name, record });
   else if (records.getVersionOrMarker(name, record.id)?.deletedAt) plan.deletedRecords.push(planned);
 }
 
@@ -94,7 +110,7 @@ export async function planRestore(
   await processSlices(
     splitIntoSlices(entries),
     (slice) => slice.forEach((entry) => addToPlan(runtime, plan, parseFileEntry(entry, schemaVersion))),
-    onProgress,
+    { onProgress },
   );
   return plan;
 }

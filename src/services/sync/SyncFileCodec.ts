@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { SyncError } from '../../domain/sync/syncError';
 import { syncRecordSchema, type SyncRecord } from '../../domain/sync/syncRecord';
+import { processSlices, splitIntoSlices } from '../../lib/slices';
 import type { Cipher } from '../../ports/Cipher';
 import { migrateRecord, SCHEMA_VERSION } from '../../storage/migrations';
 import { parseJson } from '../../storage/parseJson';
-import { processInBatches } from './batches';
 
 const FORMAT_VERSION = 1;
 
@@ -28,9 +28,11 @@ export class SyncFileCodec {
 
   async encode(records: readonly SyncRecord[]): Promise<Uint8Array> {
     const lines = [JSON.stringify({ formatVersion: FORMAT_VERSION, schemaVersion: SCHEMA_VERSION })];
-    await processInBatches(records, this.signal, (batch) => {
-      lines.push(...batch.map((record) => JSON.stringify(record)));
-    });
+    await processSlices(
+      splitIntoSlices(records),
+      (slice) => lines.push(...slice.map((record) => JSON.stringify(record))),
+      { signal: this.signal },
+    );
     return this.cipher.encrypt(new TextEncoder().encode(lines.join('\n')), this.key);
   }
 
@@ -45,9 +47,11 @@ export class SyncFileCodec {
       throw new SyncError('newerVersion', `sync file header is not supported: ${headerLine}`);
     }
     const records: SyncRecord[] = [];
-    await processInBatches(lines, this.signal, (batch) => {
-      records.push(...batch.map((line) => parseLine(line, header.schemaVersion)));
-    });
+    await processSlices(
+      splitIntoSlices(lines),
+      (slice) => records.push(...slice.map((line) => parseLine(line, header.schemaVersion))),
+      { signal: this.signal },
+    );
     return records;
   }
 }

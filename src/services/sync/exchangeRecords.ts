@@ -1,6 +1,9 @@
+import { combineProfiles } from '../../domain/profile/combineProfiles';
 import { profileSchema } from '../../domain/profile/profile';
 import { MAX_RECORDS_PER_FILE } from '../../domain/sync/syncFile';
 import { toSyncRecord, WinningVersions, type SyncRecord } from '../../domain/sync/syncRecord';
+import { assertNotAborted } from '../../lib/abort';
+import { processSlices, splitIntoSlices } from '../../lib/slices';
 import type { PullResult, SyncTarget } from '../../ports/SyncTarget';
 import type { RecordReference } from '../../storage/ChangeQueue';
 import { getCollection, isCollectionName } from '../../storage/collections';
@@ -8,7 +11,6 @@ import { getNow } from '../clock.service';
 import { persistTrialStart } from '../entitlement.service';
 import { findProfile } from '../profile.service';
 import type { Runtime } from '../runtime';
-import { assertNotAborted, processInBatches } from './batches';
 import { hasJoinedValue, lastSyncValue, skippedByVersionValue, syncCursorValue } from './syncState';
 
 interface SyncRun {
@@ -37,45 +39,49 @@ function mergeRecord({ records }: Runtime, { collection, record }: SyncRecord): 
 
 /** A device that joins takes the synced profile, even if its own setup was earlier or its clock was wrong. */
 function adoptProfile(runtime: Runtime, { record }: SyncRecord): void {
-  const { data: profile } = profileSchema.safeParse(record);
-  if (!profile || profile.createdAt === findProfile(runtime)?.createdAt) return;
+  const { data: syncedProfile } = profileSchema.safeParse(record);
+  const ownProfile = findProfile(runtime);
+  if (!syncedProfile || syncedProfile.createdAt === ownProfile?.createdAt) return;
   persistTrialStart(runtime);
-  runtime.records.replace('profile', profile, 'sync');
+  // If this differs from `syncedProfile`, `queueMissingRecords` queues it.
+  runtime.records.replace('profile', combineProfiles(syncedProfile, ownProfile), 'sync');
+}
+
+/** Calls `processItem` for each item, with one change notification per slice. */
+function processItems<Item>(
+  { runtime, signal }: SyncRun,
+  items: readonly Item[],
+  processItem: (item: Item) => void,
+): Promise<void> {
+  return processSlices(
+    splitIntoSlices(items),
+    (slice) => runtime.changes.runBatch(() => slice.forEach(processItem)),
+    { signal },
+  );
 }
 
 /** Stores the profile last, because it ends setup and opens Home. */
-async function mergeRecords({ runtime, signal }: SyncRun, pulled: readonly SyncRecord[]): Promise<void> {
-  const { deviceState, changes, ports } = runtime;
+async function mergeRecords(run: SyncRun, pulled: readonly SyncRecord[]): Promise<void> {
+  const { runtime } = run;
+  const { deviceState, ports } = runtime;
   const profiles = pulled.filter(({ collection }) => collection === 'profile');
   const others = pulled.filter(({ collection }) => collection !== 'profile');
-  await processInBatches([...others, ...profiles], signal, (batch) =>
-    changes.runBatch(() => {
-      for (const syncRecord of batch) {
-        if (profiles.includes(syncRecord) && !deviceState.get(hasJoinedValue))
-          adoptProfile(runtime, syncRecord);
-        if (!mergeRecord(runtime, syncRecord))
-          deviceState.set(skippedByVersionValue, ports.device.getAppVersion());
-      }
-    }),
-  );
+  await processItems(run, [...others, ...profiles], (syncRecord) => {
+    if (profiles.includes(syncRecord) && !deviceState.get(hasJoinedValue)) adoptProfile(runtime, syncRecord);
+    const isReadable = mergeRecord(runtime, syncRecord);
+    if (!isReadable) deviceState.set(skippedByVersionValue, ports.device.getAppVersion());
+  });
 }
 
 /** Queues each local record and deletion that the target lacks or holds in an older version. */
-async function queueMissingRecords(
-  { runtime, signal }: SyncRun,
-  pulled: readonly SyncRecord[],
-): Promise<void> {
-  const { records, changes, changeQueues } = runtime;
+async function queueMissingRecords(run: SyncRun, pulled: readonly SyncRecord[]): Promise<void> {
+  const { records, changeQueues } = run.runtime;
   const remoteVersions = new WinningVersions();
-  await processInBatches(pulled, signal, (batch) => remoteVersions.addAll(batch));
-  await processInBatches([...records.listReferences(), ...records.listMarkerReferences()], signal, (batch) =>
-    changes.runBatch(() => {
-      for (const reference of batch) {
-        const local = readSyncRecord(runtime, reference);
-        if (local && remoteVersions.isWinner(local)) changeQueues.get('sync').append(reference);
-      }
-    }),
-  );
+  await processItems(run, pulled, (syncRecord) => remoteVersions.add(syncRecord));
+  await processItems(run, [...records.listReferences(), ...records.listMarkerReferences()], (reference) => {
+    const local = readSyncRecord(run.runtime, reference);
+    if (local && remoteVersions.isWinner(local)) changeQueues.get('sync').append(reference);
+  });
 }
 
 function saveCursor({ runtime, target, signal }: SyncRun): void {
@@ -121,9 +127,10 @@ async function pushChanges(run: SyncRun): Promise<void> {
     if (!lastEntry) return;
 
     const versions = new WinningVersions();
-    await processInBatches(entries, run.signal, (batch) =>
-      versions.addAll(batch.flatMap((entry) => readSyncRecord(run.runtime, entry) ?? [])),
-    );
+    await processItems(run, entries, (entry) => {
+      const syncRecord = readSyncRecord(run.runtime, entry);
+      if (syncRecord) versions.add(syncRecord);
+    });
     await run.target.push(versions.list());
     saveCursor(run);
     queue.acknowledge(lastEntry.sequence);

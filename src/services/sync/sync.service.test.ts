@@ -13,6 +13,7 @@ import { setEntitlement } from '../../../dev/scenarios/entitlement';
 import { DAY_MS, MINUTE_MS } from '../../lib/dates';
 import { getFluidToday } from '../fluid.service';
 import { listAvailableLabTests, listStoredLabTests, prepareLabTest } from '../labs/labTests.service';
+import { purgeDeletedHistory } from '../medications/deletedHistory.service';
 import { completeSetup, findProfile, updateProfile } from '../profile.service';
 import { listAllReminders } from '../reminders/reminderPlan.service';
 import { purgeTombstones } from '../storage.service';
@@ -142,6 +143,23 @@ describe.each([29, 31])('a tablet that reconnects on day %i after a medication w
   });
 });
 
+it('keeps the doses of a medication whose Undo reaches the tablet after 30 days', async () => {
+  const files = new Map();
+  const phone = await joinDevice(files, { scenario: 'pd-manual' });
+  const tablet = await joinDevice(files, { scenario: 'fresh-install' });
+  const { medId } = phone.records.list('doseEvent')[0]!;
+  const expectedCount = phone.records.list('doseEvent', { group: medId }).length;
+  phone.records.delete('medication', medId);
+  await syncInOrder(phone, tablet);
+  phone.records.undelete('medication', medId);
+  await syncNow(phone);
+
+  advanceClock(tablet, 31 * DAY_MS);
+  await purgeDeletedHistory(tablet);
+  await syncInOrder(tablet, phone);
+  expect(phone.records.list('doseEvent', { group: medId })).toHaveLength(expectedCount);
+});
+
 describe('joining', () => {
   it.each([
     ['later', '2027-01-13T12:00:00Z'],
@@ -154,6 +172,21 @@ describe('joining', () => {
     await connectDevice(newPhone);
     await syncInOrder(newPhone, phone);
     expect([findProfile(phone), findProfile(newPhone)]).toEqual([expectedProfile, expectedProfile]);
+  });
+
+  it('keeps the allergies of a phone that joins a fresh setup', async () => {
+    const files = new Map();
+    const tablet = createDevice(files, { scenario: 'fresh-install' });
+    completeSetup(tablet, { displayName: 'Fresh', modality: 'none', units: 'metric' });
+    await connectDevice(tablet);
+    const phone = createDevice(files, { now: '2026-01-13T12:00:00Z' });
+    updateProfile(phone, { allergies: 'Penicillin' });
+    await connectDevice(phone);
+    await syncInOrder(tablet, phone, tablet);
+    expect([phone, tablet].map((device) => findProfile(device)?.allergies)).toEqual([
+      'Penicillin',
+      'Penicillin',
+    ]);
   });
 
   it('carries a later edit of the profile', async () => {
@@ -190,6 +223,13 @@ describe('joining', () => {
     await syncInOrder(phone, tablet, phone);
     expect(phone.records.list('transplant')).toHaveLength(1);
   });
+});
+
+it('makes one run for all the changes that are reported before it starts', async () => {
+  const phone = await joinDevice(new Map());
+  phone.ports.remoteStorage.requestCount = 0;
+  await Promise.all([syncWhenDue(phone), syncWhenDue(phone), syncWhenDue(phone)]);
+  expect(phone.ports.remoteStorage.requestCount).toBe(1);
 });
 
 describe('failures', () => {

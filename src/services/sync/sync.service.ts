@@ -11,6 +11,7 @@ import { FileSyncTarget } from './FileSyncTarget';
 import { resolveInstallationId } from './installation.service';
 import { deriveSyncKey } from './syncKey';
 import {
+  isRunQueuedValue,
   lastSyncValue,
   readSyncSecrets,
   skippedByVersionValue,
@@ -93,9 +94,16 @@ export function syncNow(runtime: Runtime): Promise<void> {
   return queueRun(runtime, runSync);
 }
 
-/** Like `syncNow`, but does nothing until the backoff after a failure has passed. */
-export function syncWhenDue(runtime: Runtime): Promise<void> {
-  return queueRun(runtime, async () => {
+/**
+ * Like `syncNow`, but does nothing until the backoff after a failure has passed. All calls during one run share
+ * the next run, because a large pull or restore reports hundreds of changes.
+ */
+export async function syncWhenDue(runtime: Runtime): Promise<void> {
+  const { sessionState } = runtime;
+  if (sessionState.get(isRunQueuedValue)) return;
+  sessionState.set(isRunQueuedValue, true);
+  await queueRun(runtime, async () => {
+    sessionState.set(isRunQueuedValue, false);
     if (!isBackingOff(runtime)) await runSync(runtime);
   });
 }

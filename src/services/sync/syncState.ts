@@ -5,6 +5,7 @@ import type { SyncFailureReason } from '../../domain/sync/syncError';
 import { defineDeviceValue } from '../../storage/DeviceState';
 import { parseJson } from '../../storage/parseJson';
 import { defineSessionValue } from '../../storage/SessionState';
+import { getNow } from '../clock.service';
 import type { Runtime } from '../runtime';
 
 export const SYNC_SECRETS_KEY = 'syncSecrets';
@@ -61,6 +62,16 @@ export const syncControllerValue = defineSessionValue<AbortController | undefine
   'syncController',
   undefined,
 );
+
+/** True while an automatic run waits to start. */
+export const isRunQueuedValue = defineSessionValue('isSyncRunQueued', false);
+
+/** How far this device can be behind the others: 0 while sync is off, and `Infinity` before the first run ends. */
+export function getSyncLagMs(runtime: Runtime): number {
+  if (!runtime.deviceState.get(syncAccountValue)) return 0;
+  const lastSync = runtime.deviceState.get(lastSyncValue);
+  return lastSync ? Math.max(0, getNow(runtime).getTime() - Date.parse(lastSync.at)) : Infinity;
+}
 
 export async function readSyncSecrets({ ports }: Runtime): Promise<SyncSecrets | undefined> {
   const json = await ports.secretStore.get(SYNC_SECRETS_KEY);

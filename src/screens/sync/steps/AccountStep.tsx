@@ -9,6 +9,7 @@ import { showToast } from '../../../contexts/toast';
 import { hasInsecureScheme, parseServerAddress } from '../../../domain/sync/serverAddress';
 import { t } from '../../../i18n';
 import { FormSheetLayout } from '../../../layouts/FormSheet.layout';
+import { formatNumber } from '../../../lib/formatNumbers';
 import type { RemoteAccount } from '../../../ports/RemoteStorage';
 import { isSetupComplete } from '../../../services/profile.service';
 import {
@@ -23,17 +24,26 @@ import { useSyncAction } from '../useSyncAction';
 
 const LITERAL_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
 
+const MAX_ACCOUNT_FIELD_LENGTH = 2000;
+
+/** Does not trim, because a space can be part of a password. */
+function createLiteralInput(label: string): z.ZodString {
+  const maxLength = formatNumber(MAX_ACCOUNT_FIELD_LENGTH);
+  return z.string().max(MAX_ACCOUNT_FIELD_LENGTH, t('forms.errors.tooLong', { label, maxLength }));
+}
+
 function createAccountSchema(): z.ZodType<RemoteAccount, RemoteAccount> {
   const usernameLabel = t('sync.connection.username');
+  const passwordLabel = t('sync.connection.password');
   return z.object({
-    address: z.string().transform((text, context) => {
+    address: createLiteralInput(t('sync.connection.address')).transform((text, context) => {
       const address = parseServerAddress(text);
       if (address) return address;
       context.addIssue(t(`sync.connection.${hasInsecureScheme(text) ? 'insecure' : 'invalid'}Address`));
       return z.NEVER;
     }),
     username: requireInput(usernameLabel, createTextInput(usernameLabel)),
-    password: z.string().min(1, t('forms.errors.required', { label: t('sync.connection.password') })),
+    password: createLiteralInput(passwordLabel).min(1, t('forms.errors.required', { label: passwordLabel })),
   });
 }
 
