@@ -2,13 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { pressControl } from '../support/preview';
 import type { ScreenState } from '../support/screenStates';
+import { pressPanelButton } from '../support/sync';
 
 const LAPSED = { scenario: 'new-patient', entitlement: 'lapsed' } as const;
 
 async function openPaywallWithStore(page: Page, group: string, value: string) {
-  await pressControl(page, 'Developer panel');
-  await page.getByRole('group', { name: group }).getByRole('button', { name: value }).click();
-  await pressControl(page, 'Close panel');
+  await pressPanelButton(page, group, value);
   await pressControl(page, 'See plans');
 }
 

@@ -1,12 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { pressControl } from '../support/preview';
 import type { ScreenState } from '../support/screenStates';
-
-/** Presses `labels` in the developer panel. The state needs `panel: 'on'`. */
-async function configureFakes(page: Page, ...labels: string[]) {
-  for (const label of ['Developer panel', ...labels, 'Close panel']) await pressControl(page, label);
-}
+import { pressPanelButton } from '../support/sync';
 
 const DIALYSIS_PATH = '/reminders/dialysis';
 
@@ -18,7 +12,10 @@ export const states: ScreenState[] = [
     path: '/reminders',
     scenario: 'clinic-hd',
     panel: 'on',
-    prepare: (page) => configureFakes(page, 'rejects', 'inexact'),
+    prepare: async (page) => {
+      await pressPanelButton(page, 'Scheduling', 'rejects');
+      await pressPanelButton(page, 'Alarms', 'inexact');
+    },
   },
   { name: 'reminders-dialysis', path: DIALYSIS_PATH, scenario: 'pd-manual' },
   { name: 'reminders-dialysis-empty', path: DIALYSIS_PATH, scenario: 'new-patient' },
@@ -45,7 +42,7 @@ export const states: ScreenState[] = [
     now: '2027-01-12T21:10:00-05:00',
     panel: 'on',
     prepare: async (page) => {
-      await configureFakes(page, 'denied');
+      await pressPanelButton(page, 'Notification permission', 'denied');
       await page.getByText('Notifications are off').scrollIntoViewIfNeeded();
     },
   },

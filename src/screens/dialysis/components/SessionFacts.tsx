@@ -8,9 +8,9 @@ import { Text } from '../../../components/Text';
 import { useMeasures, useQuery } from '../../../contexts/useQuery';
 import { isHemodialysis, type DialysisSession } from '../../../domain/dialysis/session';
 import { calculateUfRate } from '../../../domain/dialysis/ultrafiltration';
-import { getUnitLabel } from '../../../i18n/format';
+import { formatMeasure } from '../../../i18n/format';
 import { formatAccessSite, formatRecorded, formatSolution } from '../../../i18n/formatDialysis';
-import { formatNumber, formatSignedNumber } from '../../../lib/formatNumbers';
+import { formatNumber } from '../../../lib/formatNumbers';
 import { getWeightGainKg } from '../../../services/dialysis.service';
 import { formatFieldValue, listNumericFields } from '../numericFields';
 
@@ -63,7 +63,7 @@ export function CalculatedFacts({ session }: { session: DialysisSession }): Reac
         {gainKg !== undefined && (
           <FactRow
             label={t('dialysis.detail.weightGain')}
-            value={`${formatSignedNumber(weight.toDisplay(gainKg), weight.displayDecimals)} ${getUnitLabel(weight)}`}
+            value={`${gainKg > 0 ? '+' : ''}${formatMeasure(gainKg, weight)}`}
           />
         )}
         {ufRate !== undefined && (

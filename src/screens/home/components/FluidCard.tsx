@@ -25,7 +25,7 @@ export function FluidCard(): ReactElement {
   const { drink } = useMeasures();
   const total = useQuery(getFluidToday);
   const isStacked = useIsStacked();
-  const buttonClasses = isStacked ? 'grow basis-2/5 px-2' : 'min-w-[20%] grow px-1';
+  const buttonClasses = isStacked ? 'min-w-[40%] grow px-2' : 'min-w-[20%] grow px-1';
 
   function addDrink(ml: number): void {
     runWrite({
