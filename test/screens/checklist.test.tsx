@@ -64,6 +64,12 @@ describe('checklist', () => {
     expect(screen.getByText('Nothing is left to do on this list.')).toBeOnTheScreen();
   });
 
+  it('keeps an item that is due soon under the To do filter', async () => {
+    await renderWithItems(LIST_LINK, [DUE_SOON]);
+    await pressControl('To do', 'radio');
+    expect(screen.getByText('Stress test')).toBeOnTheScreen();
+  });
+
   it('restores a deleted item on Undo', async () => {
     await renderWithItems(LIST_LINK, [{}]);
     await deleteRow('Stress test, To do');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { findProfile } from '../../src/services/profile.service';
+import { findProfile, updateProfile } from '../../src/services/profile.service';
 import {
   areRemindersStopped,
   getListing,
@@ -64,6 +64,15 @@ describe('overview', () => {
     expect(
       screen.getByLabelText('2 years 7 months. Waiting time, from dialysis start on Jun 3, 2024'),
     ).toBeOnTheScreen();
+  });
+
+  it('suggests the listing date to a patient who is not on dialysis', async () => {
+    const runtime = createTestRuntime();
+    updateProfile(runtime, { modality: 'none' });
+    await renderApp({ runtime, link: '/transplant' });
+    await pressControl('I’m already on the list');
+    await pressControl('Save');
+    expect(screen.getByRole('radio', { name: /^Listing date/ })).toBeChecked();
   });
 
   it('does not claim that nothing is due while nothing is tracked', async () => {

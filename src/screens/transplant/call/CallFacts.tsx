@@ -71,7 +71,7 @@ export function CallFacts(): ReactElement {
       <FactRow label={t('transplant.medical.allergies')} value={allergies} />
       <FactRow
         label={t('transplant.call.recentEvents')}
-        value={eventLines.join('\n') || t('transplant.call.none')}
+        value={eventLines.join('\n') || t('transplant.call.noEvents')}
       />
       <CallMedications />
       <Button

@@ -20,7 +20,7 @@ export function CallMedications(): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const medications = useQuery(listActiveMedications);
   if (medications.length === 0) {
-    return <FactRow label={t('transplant.call.medications.title')} value={t('transplant.call.none')} />;
+    return <FactRow label={t('transplant.call.medications.title')} value={undefined} />;
   }
 
   const names = medications

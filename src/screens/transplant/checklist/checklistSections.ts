@@ -6,9 +6,10 @@ import { groupBy } from '../../../lib/collections';
 export const CHECKLIST_FILTERS = ['all', 'toDo', 'done'] as const;
 export type ChecklistFilter = (typeof CHECKLIST_FILTERS)[number];
 
+/** An item that is due soon is done and also needs its renewal, so it matches both filters. */
 function matchesFilter({ status }: ChecklistEntry, filter: ChecklistFilter): boolean {
   if (filter === 'all') return true;
-  return filter === 'done' ? isCurrent(status) : !isCurrent(status) && status !== 'notNeeded';
+  return filter === 'done' ? isCurrent(status) : status !== 'current' && status !== 'notNeeded';
 }
 
 /** Returns one section per group that has a matching entry. A section's count ignores `filter`. */

@@ -9,7 +9,7 @@ import { ToggleField } from '../../../components/forms/ToggleField';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useReminderPermission } from '../../../components/reminders/useReminderPermission';
 import { useToday } from '../../../contexts/useQuery';
-import { useDeleteRecord, useWrite } from '../../../contexts/useWrite';
+import { useDeleteRecord, useSaveRecord } from '../../../contexts/useWrite';
 import type { Draft } from '../../../domain/record';
 import {
   EVENT_KINDS,
@@ -21,13 +21,12 @@ import { FormSheetLayout } from '../../../layouts/FormSheet.layout';
 import { MissingRecordSheet } from '../../../layouts/MissingRecord';
 import { useOpenedRecord } from '../../../layouts/useOpenedRecord';
 import { formatShortDate } from '../../../lib/formatDates';
-import { deleteRecord, saveRecord } from '../../../services/records.service';
 import { createEventFormSchema, toEventFormValues } from './eventForm';
 
 function EventForm({ event }: { event: TransplantEvent | undefined }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const runWrite = useWrite();
+  const saveWithUndo = useSaveRecord();
   const deleteWithUndo = useDeleteRecord();
   const requestReminderPermission = useReminderPermission();
   const form = useSchemaForm(createEventFormSchema(today), toEventFormValues(event, today));
@@ -35,14 +34,7 @@ function EventForm({ event }: { event: TransplantEvent | undefined }): ReactElem
   const [kind, date, isReported] = useWatch({ control, name: ['kind', 'date', 'isReported'] });
 
   function saveEvent(values: Draft<TransplantEvent>): boolean {
-    return runWrite({
-      write: (runtime) => saveRecord(runtime, 'transplantEvent', { ...values, id: event?.id }),
-      undo: (runtime, saved) =>
-        event
-          ? saveRecord(runtime, 'transplantEvent', event)
-          : deleteRecord(runtime, 'transplantEvent', saved.id),
-      message: t('careTeam.events.saved'),
-    });
+    return saveWithUndo('transplantEvent', { ...values, id: event?.id }, t('careTeam.events.saved'));
   }
 
   return (

@@ -100,6 +100,9 @@ function ListingChangeForm({ change, initialStatus }: ListingChangeFormProps): R
         control={control}
         name="statusChangedAt"
         label={t('transplant.listing.form.date')}
+        hint={
+          status === 'active' && !currentChange ? t('transplant.listing.form.firstListingHint') : undefined
+        }
         maximumDate={today}
       />
       {isBackdated && (

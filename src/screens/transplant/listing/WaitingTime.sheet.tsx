@@ -15,6 +15,7 @@ import type { ListingPeriod } from '../../../domain/transplant/waitingTime';
 import { FormSheetLayout } from '../../../layouts/FormSheet.layout';
 import { MissingRecordSheet } from '../../../layouts/MissingRecord';
 import { formatDate } from '../../../lib/formatDates';
+import { findProfile } from '../../../services/profile.service';
 import {
   getCurrentListingChange,
   getListing,
@@ -27,7 +28,11 @@ function WaitingTimeForm({ period }: { period: ListingPeriod }): ReactElement {
   const requestReminderPermission = useReminderPermission();
   const today = useToday();
   const followUpOn = useQuery(getCurrentListingChange)?.hold?.followUpOn;
+  const isOnDialysis = useQuery(findProfile)?.modality !== 'none';
   const { start, listedOn, endedOn } = period;
+  const defaultStart: WaitingTimeStart = isOnDialysis
+    ? { basis: 'dialysisStart', date: '' }
+    : { basis: 'listingDate', date: listedOn };
 
   const dateLabel = t('transplant.waitingTime.date');
   const pastDateInput = createPastInput(dateLabel, () => today);
@@ -39,7 +44,7 @@ function WaitingTimeForm({ period }: { period: ListingPeriod }): ReactElement {
     : pastDateInput;
   const form = useSchemaForm(
     z.object({ basis: z.enum(WAITING_TIME_BASES), date: dateInput }),
-    start ?? { basis: 'dialysisStart', date: '' },
+    start ?? defaultStart,
   );
   const { field: basisField } = useController({ control: form.control, name: 'basis' });
 

@@ -14,7 +14,7 @@ import { NumberField } from '../../../components/forms/NumberField';
 import { NoteField } from '../../../components/forms/TextField';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useQuery, useToday } from '../../../contexts/useQuery';
-import { useDeleteRecord, useWrite } from '../../../contexts/useWrite';
+import { useDeleteRecord, useSaveRecord } from '../../../contexts/useWrite';
 import type { Draft } from '../../../domain/record';
 import {
   DEFAULT_PRA_TYPE,
@@ -27,14 +27,13 @@ import { FormSheetLayout } from '../../../layouts/FormSheet.layout';
 import { MissingRecordSheet } from '../../../layouts/MissingRecord';
 import { useOpenedRecord } from '../../../layouts/useOpenedRecord';
 import { formatNumberInput } from '../../../lib/formatNumbers';
-import { deleteRecord, saveRecord } from '../../../services/records.service';
 import { getPraSummary } from '../../../services/transplant/pra.service';
 
 const PERCENT_UNIT = '%';
 
 function PraEntryForm({ entry }: { entry: PraEntry | undefined }): ReactElement {
   const { t } = useTranslation();
-  const runWrite = useWrite();
+  const saveWithUndo = useSaveRecord();
   const deleteWithUndo = useDeleteRecord();
   const today = useToday();
   const latestType = useQuery(getPraSummary)?.latest.type;
@@ -56,12 +55,7 @@ function PraEntryForm({ entry }: { entry: PraEntry | undefined }): ReactElement 
   );
 
   function saveEntry(values: Draft<PraEntry>): boolean {
-    return runWrite({
-      write: (runtime) => saveRecord(runtime, 'praEntry', { ...entry, ...values }),
-      undo: (runtime, saved) =>
-        entry ? saveRecord(runtime, 'praEntry', entry) : deleteRecord(runtime, 'praEntry', saved.id),
-      message: t('pra.saved'),
-    });
+    return saveWithUndo('praEntry', { ...entry, ...values }, t('pra.saved'));
   }
 
   return (

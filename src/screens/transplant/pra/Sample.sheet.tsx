@@ -6,16 +6,15 @@ import { DateField } from '../../../components/forms/DateTimeFields';
 import { createPastInput } from '../../../components/forms/inputSchemas';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { useToday } from '../../../contexts/useQuery';
-import { useDeleteRecord, useWrite } from '../../../contexts/useWrite';
+import { useDeleteRecord, useSaveRecord } from '../../../contexts/useWrite';
 import type { AntibodySample } from '../../../domain/transplant/sample';
 import { FormSheetLayout } from '../../../layouts/FormSheet.layout';
 import { MissingRecordSheet } from '../../../layouts/MissingRecord';
 import { useOpenedRecord } from '../../../layouts/useOpenedRecord';
-import { deleteRecord, saveRecord } from '../../../services/records.service';
 
 function SampleForm({ sample }: { sample: AntibodySample | undefined }): ReactElement {
   const { t } = useTranslation();
-  const runWrite = useWrite();
+  const saveWithUndo = useSaveRecord();
   const deleteWithUndo = useDeleteRecord();
   const today = useToday();
   const label = t('pra.sample.form.sentOn');
@@ -24,14 +23,7 @@ function SampleForm({ sample }: { sample: AntibodySample | undefined }): ReactEl
   });
 
   function saveSample(values: Pick<AntibodySample, 'sentOn'>): boolean {
-    return runWrite({
-      write: (runtime) => saveRecord(runtime, 'antibodySample', { ...sample, ...values }),
-      undo: (runtime, saved) =>
-        sample
-          ? saveRecord(runtime, 'antibodySample', sample)
-          : deleteRecord(runtime, 'antibodySample', saved.id),
-      message: t('pra.sample.saved'),
-    });
+    return saveWithUndo('antibodySample', { ...sample, ...values }, t('pra.sample.saved'));
   }
 
   return (
