@@ -49,7 +49,6 @@ export function ReminderDetailsSheet(): ReactElement {
     <SheetLayout
       title={t('reminders.details.offerTitle')}
       footer={
-        // One row, because a toast from the save that opened this sheet would cover an upper button.
         <View className="flex-row flex-wrap gap-2">
           <Button
             size="large"
