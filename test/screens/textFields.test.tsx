@@ -133,7 +133,7 @@ it.each(['Server address', 'User name', 'App password'])(
   async (label) => {
     await renderVisit(createPopulatedRuntime(), { route: 'SyncJoin' });
     await typeText(label, OVERLONG_TEXT);
-    await pressControl('Test and continue');
+    await pressControl('Connect');
     expectRefusedAndKept(label);
   },
 );
