@@ -92,7 +92,7 @@ for (const { regionCode, paperName } of PAPER_CASES) {
     }) => {
       const runtime = createRuntime(regionCode, 'clinic-hd');
       addOverload(runtime);
-      const report = createFullSummary(runtime);
+      const report = await createFullSummary(runtime);
 
       const { pages } = await printPdf(page, report);
 
@@ -102,11 +102,11 @@ for (const { regionCode, paperName } of PAPER_CASES) {
 
     test('nothing overflows in a wide font at the smaller print scale', async ({ page }) => {
       const runtime = createRuntime(regionCode, 'pd-cycler');
-      expect(await listOverflows(page, createFullSummary(runtime))).toEqual([]);
+      expect(await listOverflows(page, await createFullSummary(runtime))).toEqual([]);
 
       addOverload(runtime);
       expect(await listOverflows(page, createSnapshot(runtime))).toEqual([]);
-      expect(await listOverflows(page, createFullSummary(runtime))).toEqual([]);
+      expect(await listOverflows(page, await createFullSummary(runtime))).toEqual([]);
     });
   });
 }
@@ -119,7 +119,7 @@ test('each of 180 readings is printed once, under a repeated header', async ({ p
     return `${100 + index}/60`;
   });
 
-  const { pages } = await printPdf(page, createFullSummary(runtime));
+  const { pages } = await printPdf(page, await createFullSummary(runtime));
 
   const logPages = pages.flatMap((text) => text.split('Vital readings')[1] ?? []);
   expect(logPages.join('').match(/\d{3}\/60/g)).toEqual(pressures);

@@ -24,14 +24,32 @@ describe('WebViewHtmlPreview', () => {
     expect(onShouldStartLoadWithRequest({ url: 'tel:5550100' })).toBe(false);
   });
 
-  it.each(['error', 'contentProcessDidTerminate', 'renderProcessGone'])(
-    'reports the %s event',
-    (eventName) => {
-      const onError = jest.fn();
+  it('reports a load error', () => {
+    const onError = jest.fn();
 
+    fireEvent(renderWebView(onError), 'error');
+
+    expect(onError).toHaveBeenCalled();
+  });
+
+  describe.each(['contentProcessDidTerminate', 'renderProcessGone'])('on %s', (eventName) => {
+    it('mounts a new web view the first time', () => {
+      const onError = jest.fn();
+      const webView = renderWebView(onError);
+
+      fireEvent(webView, eventName);
+
+      expect(screen.getByLabelText('Preview') === webView).toBe(false);
+      expect(onError).not.toHaveBeenCalled();
+    });
+
+    it('reports an error the second time', () => {
+      const onError = jest.fn();
       fireEvent(renderWebView(onError), eventName);
 
+      fireEvent(screen.getByLabelText('Preview'), eventName);
+
       expect(onError).toHaveBeenCalled();
-    },
-  );
+    });
+  });
 });

@@ -4,7 +4,7 @@ export interface HtmlPreviewProps {
   html: string;
   /** The accessible name. */
   label: string;
-  /** Called when the document cannot be shown, for example after the system ends the renderer process. */
+  /** Called when the document cannot be shown, for example when it is too large for the renderer process. */
   onError(): void;
 }
 

@@ -30,10 +30,11 @@ export function createWeightTile(
   weight: Weight | undefined,
   targetKg: number | undefined,
 ): Tile {
-  const tile = { title: t('reports.pdf.vitals.latestWeight'), tone: 'vitals' } as const;
+  const title = t(`reports.pdf.vitals.latestWeight.${weight?.source ?? 'reading'}`);
+  const tile = { title, tone: 'vitals' } as const;
   if (!weight) return { ...tile, value: undefined, details: [] };
 
-  const { weightKg, takenAt, source } = weight;
+  const { weightKg, takenAt } = weight;
   return {
     ...tile,
     value: formatMeasureValue(weightKg, measures.weight),
@@ -42,7 +43,7 @@ export function createWeightTile(
       targetKg === undefined
         ? t('reports.pdf.vitals.noTarget')
         : formatTargetDifference(weightKg, targetKg, measures.weight),
-      t(`reports.pdf.vitals.weighedOn.${source}`, { date: formatShortDate(toCalendarDate(takenAt), today) }),
+      formatShortDate(toCalendarDate(takenAt), today),
     ],
   };
 }

@@ -4,6 +4,7 @@ import type { Profile } from '../domain/profile/profile';
 import { getSampleDueDate } from '../domain/transplant/event';
 import { summarizePra } from '../domain/transplant/pra';
 import { t } from '../i18n';
+import { joinParts } from '../i18n/formatDialysis';
 import { formatMedicationName, formatQuantity, formatSchedule } from '../i18n/formatMedications';
 import { formatPraPercent } from '../i18n/formatPra';
 import { formatElapsedTime, formatListingStatus } from '../i18n/formatTransplant';
@@ -32,12 +33,13 @@ export function createAllergiesPanel({ allergies }: Profile): TableSection {
   };
 }
 
-export function createMedicationRow(medication: Medication): Row {
+/** `instruction` follows the schedule: "As needed, for pain". */
+export function createMedicationRow(medication: Medication, instruction?: string): Row {
   return {
     cells: [
       toStrongCell(formatMedicationName(medication)),
       formatQuantity(medication.perDose, medication.form),
-      formatSchedule(medication),
+      joinParts([formatSchedule(medication), instruction]),
     ],
   };
 }
@@ -50,7 +52,7 @@ export function createMedicationsPanel(medications: readonly Medication[]): Tabl
     tone: 'meds',
     priority: 5,
     columns: [{ weight: 4 }, { weight: 1.6 }, { weight: 5 }],
-    rows: medications.map(createMedicationRow),
+    rows: medications.map((medication) => createMedicationRow(medication, medication.note)),
     emptyText: t('reports.pdf.medications.empty'),
   };
 }

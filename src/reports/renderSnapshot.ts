@@ -175,7 +175,7 @@ export function renderSnapshot(data: SnapshotData, paper: Paper): Report {
         ],
         formatOmission: (count) => t('reports.pdf.omittedRows', { count }),
       },
-      sections: [],
+      sectionPages: [],
     },
     paper,
   );

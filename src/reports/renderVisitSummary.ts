@@ -1,8 +1,11 @@
 import { t } from '../i18n';
 import { formatDate } from '../lib/formatDates';
-import { renderDocument, type Report } from './kit/document';
+import { processSlices } from '../lib/slices';
+import { getSectionArea, renderDocument, type Report } from './kit/document';
+import { paginateSections } from './kit/paginate';
 import type { Paper } from './kit/paper';
 import type { TableSection } from './kit/section';
+import { createSubtask, type TaskOptions } from './kit/task';
 import { createAllergiesPanel } from './panels';
 import type { VisitData } from './reportData';
 import { createAlertsPanel } from './visit/alertsPanel';
@@ -29,6 +32,9 @@ const PART_CREATORS: [VisitSection, (data: VisitData) => VisitPart][] = [
   ['appointments', createAppointmentsPart],
 ];
 
+/** The share of the rendering time that `PART_CREATORS` take. Pagination takes the rest. */
+const PARTS_FRACTION = 0.2;
+
 function listBands(data: VisitData, parts: ReadonlyMap<VisitSection, VisitPart>): TableSection[][] {
   const getPanel = (section: VisitSection): TableSection | undefined => parts.get(section)?.panel;
   return [
@@ -40,16 +46,21 @@ function listBands(data: VisitData, parts: ReadonlyMap<VisitSection, VisitPart>)
   ].map((band) => band.filter((panel) => panel !== undefined));
 }
 
-export function renderVisitSummary(data: VisitData, paper: Paper): Report {
+export async function renderVisitSummary(data: VisitData, paper: Paper, task: TaskOptions): Promise<Report> {
   const { profile, range, sections, today } = data;
-  const partsBySection = new Map(
-    PART_CREATORS.filter(([section]) => sections.includes(section)).map(([section, createPart]) => [
-      section,
-      createPart(data),
-    ]),
+  const partsBySection = new Map<VisitSection, VisitPart>();
+  await processSlices(
+    PART_CREATORS.filter(([section]) => sections.includes(section)),
+    ([section, createPart]) => partsBySection.set(section, createPart(data)),
+    createSubtask(task, 0, PARTS_FRACTION),
   );
   const parts = [...partsBySection.values()];
   const tables = [...parts.flatMap((part) => part.tables ?? []), ...parts.flatMap((part) => part.logs ?? [])];
+  const sectionPages = await paginateSections(
+    [...parts.flatMap((part) => part.charts ?? []), ...tables.filter(({ rows }) => rows.length > 0)],
+    getSectionArea(profile.displayName, paper),
+    createSubtask(task, PARTS_FRACTION, 1),
+  );
   const loggedDays = formatLoggedDays(
     parts.flatMap((part) => part.loggedDates ?? []),
     range,
@@ -63,7 +74,9 @@ export function renderVisitSummary(data: VisitData, paper: Paper): Report {
       dateText: t('common.dateRange', { start: formatDate(range.start), end: formatDate(range.end) }),
       fileDateText: t('common.dateRange', { ...range }),
       introLines: [
-        t(`reports.pdf.modality.${profile.modality}`),
+        [t(`reports.pdf.modality.${profile.modality}`), ...parts.flatMap((part) => part.intro ?? [])].join(
+          ' ',
+        ),
         t(hasDailyLogs ? 'reports.pdf.provenanceWithDays' : 'reports.pdf.provenance', {
           loggedDays,
           date: formatDate(today),
@@ -74,10 +87,7 @@ export function renderVisitSummary(data: VisitData, paper: Paper): Report {
         bands: listBands(data, partsBySection),
         formatOmission: (count) => t('reports.pdf.laterRows', { count }),
       },
-      sections: [
-        ...parts.flatMap((part) => part.charts ?? []),
-        ...tables.filter(({ rows }) => rows.length > 0),
-      ],
+      sectionPages,
     },
     paper,
   );

@@ -55,6 +55,7 @@ export interface SnapshotData extends ReportContext {
   fluidDays: readonly FluidTotal[];
   fluidToday: FluidTotal;
   weight: Weight | undefined;
+  /** The target on the day of `weight`. */
   targetWeightKg: number | undefined;
   bloodPressure: (BloodPressure & { takenAt: Instant }) | undefined;
   /** Supplies the latest pulse and temperature. */
@@ -79,7 +80,7 @@ export interface VisitData extends ReportContext {
   targetWeights: readonly TargetWeight[];
   /** The results in `range`, grouped by test, newest first. */
   labs: readonly LabLine[];
-  /** Each test's last result in `range`, and the latest result of each test that was last drawn before it. */
+  /** Each test's last result in `range`, or before it for a test with none in it. */
   latestLabs: readonly LabLine[];
   /** Active today. */
   medications: readonly Medication[];

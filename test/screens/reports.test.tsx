@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 
 import type { HtmlPreviewProps } from '../../src/ports/HtmlPreview';
 import { addFluidEntry } from '../../src/services/fluid.service';
@@ -78,6 +78,33 @@ describe('report preview', () => {
     await advanceTimers();
 
     expect(screen.getByLabelText('Caregiver snapshot preview').props.html).toContain('321 mL');
+  });
+});
+
+describe('visit summary beside its options on a tablet', () => {
+  beforeEach(() => {
+    const window = { width: 1180, height: 820, scale: 2, fontScale: 1 };
+    Dimensions.set({ window, screen: window });
+  });
+
+  it('does not offer Share until an excluded section has left the report', async () => {
+    await openReports('/reports/visit');
+    expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Transplant' }));
+
+    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+    await advanceTimers();
+    expect(screen.getByLabelText('Visit summary preview').props.html).not.toContain('Transplant');
+  });
+
+  it('recovers from a failure when fewer days are chosen', async () => {
+    await openReports('/reports/visit');
+    fireEvent(screen.getByLabelText('Visit summary preview'), 'error');
+
+    await pressControl('7 days', 'radio');
+
+    expect(screen.getByLabelText('Visit summary preview')).toBeOnTheScreen();
   });
 });
 

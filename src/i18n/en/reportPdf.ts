@@ -87,15 +87,15 @@ export const reportPdf = {
     overLimit: '{{amount}} over limit',
   },
   vitals: {
-    latestWeight: 'Latest weight',
+    latestWeight: {
+      reading: 'Latest weight',
+      preDialysis: 'Pre-dialysis weight',
+      postDialysis: 'Post-dialysis weight',
+    },
     noTarget: 'No target set',
     target: 'Target weight',
     targetValue: 'Target {{weight}}',
-    weighedOn: {
-      reading: '{{date}}',
-      preDialysis: '{{date}}, before HD',
-      postDialysis: '{{date}}, after HD',
-    },
+    targetSince: 'Target weight {{weight}} since {{date}}.',
     series: { reading: 'Reading', preDialysis: 'Before dialysis', postDialysis: 'After dialysis' },
     pulseOn: 'Pulse {{pulse}}, {{date}}',
     notRecent: 'In the last 30 days',

@@ -2,9 +2,8 @@ import { t } from '../../i18n';
 import { createFileName } from './fileName';
 import { html, type Html } from './html';
 import { renderOverview, type Overview } from './overview';
-import { paginateSections, type ContentArea } from './paginate';
+import type { ContentArea } from './paginate';
 import type { Paper } from './paper';
-import type { Section } from './section';
 import { PAGE_METRICS, REPORT_STYLES } from './styles';
 import { TABLE_METRICS } from './table';
 import { collapseWhitespace, wrapText } from './textMetrics';
@@ -26,8 +25,8 @@ interface ReportContent {
   /** Lines under the name on the first page. */
   introLines: readonly string[];
   overview: Overview;
-  /** These start on the second page. */
-  sections: readonly Section[];
+  /** The pages after the first, paginated for `getSectionArea`. */
+  sectionPages: readonly Html[][];
 }
 
 export interface Report {
@@ -108,6 +107,12 @@ function renderHead(title: string, paper: Paper): Html {
 </style>`;
 }
 
+/** Returns the area below the patient's name on each page after the first. */
+export function getSectionArea(patientName: string, paper: Paper): ContentArea {
+  const { width, height } = getContentArea(paper);
+  return { width, height: height - createRunningMasthead(collapseWhitespace(patientName), width).height };
+}
+
 /** Lays out the overview on the first page and the sections on the pages after it. */
 export function renderDocument(report: ReportContent, paper: Paper): Report {
   const { width, height } = getContentArea(paper);
@@ -116,9 +121,7 @@ export function renderDocument(report: ReportContent, paper: Paper): Report {
   const running = createRunningMasthead(name, width);
   const contents = [
     html`${first.content}${renderOverview(report.overview, { width, height: height - first.height })}`,
-    ...paginateSections(report.sections, { width, height: height - running.height }).map(
-      (sections) => html`${running.content}${sections}`,
-    ),
+    ...report.sectionPages.map((sections) => html`${running.content}${sections}`),
   ];
   const pages = contents.map((content, index) => renderPage(report, content, index, contents.length));
   // prettier-ignore

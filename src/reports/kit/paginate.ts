@@ -1,7 +1,15 @@
 import { t } from '../../i18n';
+import { processSlices, splitIntoSlices } from '../../lib/slices';
 import type { Html } from './html';
-import { HEADING_HEIGHT, renderSection, type Section, type TableSection } from './section';
+import {
+  HEADING_HEIGHT,
+  renderSection,
+  type FigureSection,
+  type PagedTableSection,
+  type Section,
+} from './section';
 import { measureHeader, measureRow, renderTable, splitRow, type Row } from './table';
+import type { TaskOptions } from './task';
 
 /** The area of a page between its header and its footer, in CSS pixels. */
 export interface ContentArea {
@@ -29,7 +37,8 @@ class PageWriter {
   }
 }
 
-function writeTable(writer: PageWriter, section: TableSection): void {
+/** Returns the calls that write `section`, one for each row. They must run in order. */
+function listTableSteps(writer: PageWriter, section: PagedTableSection): (() => void)[] {
   const table = { columns: section.columns, width: writer.area.width };
   const headerHeight = HEADING_HEIGHT + measureHeader(table);
   let title = section.title;
@@ -60,22 +69,30 @@ function writeTable(writer: PageWriter, section: TableSection): void {
     writeRow(parts ? parts[1] : row);
   }
 
-  if (section.rows.length > 1 && writer.remainingHeight < MIN_TABLE_START_HEIGHT) writer.startPage();
-  section.rows.forEach(writeRow);
-  flushRows();
+  function startTable(): void {
+    if (section.rows.length > 1 && writer.remainingHeight < MIN_TABLE_START_HEIGHT) writer.startPage();
+  }
+
+  const rowSteps = section.rows.map((row) => () => writeRow(typeof row === 'function' ? row() : row));
+  return [startTable, ...rowSteps, flushRows];
+}
+
+function writeFigure(writer: PageWriter, section: FigureSection): void {
+  const height = HEADING_HEIGHT + section.figure.height;
+  if (height > writer.remainingHeight) writer.startPage();
+  writer.append(renderSection(section, section.figure.content), height);
 }
 
 /** Returns the content of each page. A table that continues repeats its heading and its header row. */
-export function paginateSections(sections: readonly Section[], area: ContentArea): Html[][] {
+export async function paginateSections(
+  sections: readonly Section[],
+  area: ContentArea,
+  task: TaskOptions,
+): Promise<Html[][]> {
   const writer = new PageWriter(area);
-  for (const section of sections) {
-    if ('figure' in section) {
-      const height = HEADING_HEIGHT + section.figure.height;
-      if (height > writer.remainingHeight) writer.startPage();
-      writer.append(renderSection(section, section.figure.content), height);
-    } else {
-      writeTable(writer, section);
-    }
-  }
+  const steps = sections.flatMap((section) =>
+    'figure' in section ? [() => writeFigure(writer, section)] : listTableSteps(writer, section),
+  );
+  await processSlices(splitIntoSlices(steps), (slice) => slice.forEach((runStep) => runStep()), task);
   return writer.pages;
 }

@@ -32,7 +32,13 @@ export interface FigureSection extends Heading {
   figure: Figure;
 }
 
-export type Section = TableSection | FigureSection;
+/** A row can be a function, so that the rows of a long table are created in slices during pagination. */
+export interface PagedTableSection extends Heading {
+  columns: readonly Column[];
+  rows: readonly (Row | (() => Row))[];
+}
+
+export type Section = PagedTableSection | FigureSection;
 
 export const SINGLE_COLUMN: readonly Column[] = [{ weight: 1 }];
 

@@ -18,7 +18,7 @@ export function createAppointmentsPart({ appointments, upcomingAppointments, tod
           { title: t('reports.pdf.appointments.name'), weight: 2.7 },
           { title: t('reports.pdf.appointments.location'), weight: 4.8 },
         ],
-        rows: [...appointmentsById.values()].map(({ startAt, title, location = '' }) => ({
+        rows: [...appointmentsById.values()].map(({ startAt, title, location = '' }) => () => ({
           cells: [
             formatDateAndTime(startAt, today),
             toStrongCell(title),

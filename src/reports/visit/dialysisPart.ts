@@ -7,7 +7,7 @@ import { formatAccessSite, formatRecorded, formatSolution } from '../../i18n/for
 import { groupBy } from '../../lib/collections';
 import { formatNumber, formatSignedNumber } from '../../lib/formatNumbers';
 import { createBarChart } from '../kit/chart';
-import type { TableSection } from '../kit/section';
+import type { PagedTableSection } from '../kit/section';
 import { toAlertCell, toStrongCell, type Cell, type Column } from '../kit/table';
 import { formatDateAndTime } from '../panels';
 import type { VisitData } from '../reportData';
@@ -81,14 +81,18 @@ function listColumns(kind: DialysisKind, { measures, today }: VisitData): Sessio
   return [started, solution, createCountColumn('fillMl', 8), createCountColumn('drainMl', 9), uf, effluent];
 }
 
-function createLog(kind: DialysisKind, sessions: readonly DialysisSession[], data: VisitData): TableSection {
+function createLog(
+  kind: DialysisKind,
+  sessions: readonly DialysisSession[],
+  data: VisitData,
+): PagedTableSection {
   const columns = listColumns(kind, data);
   return {
     title: t(`reports.pdf.dialysis.log.${kind}`),
     aside: t('reports.pdf.entryCount', { count: sessions.length }),
     tone: 'dialysis',
     columns,
-    rows: sessions.map((session) => ({
+    rows: sessions.map((session) => () => ({
       cells: columns.map((column) => column.getCell(session)),
       note: session.notes,
     })),

@@ -6,11 +6,11 @@ import { listSteps } from '../../lib/charts/steps';
 import { toTimeBounds } from '../../lib/charts/timeAxis';
 import { toLocalDate } from '../../lib/dates';
 import { formatShortDate } from '../../lib/formatDates';
+import { createFluidStatusCell } from '../figures';
 import { createBarChart } from '../kit/chart';
-import type { Figure, TableSection } from '../kit/section';
+import type { Figure, PagedTableSection } from '../kit/section';
 import { toStrongCell } from '../kit/table';
 import type { VisitData } from '../reportData';
-import { createFluidStatusCell } from '../figures';
 import { formatBarLabel, getDailyHeadline } from './dailyFigures';
 import { formatLoggedDays, formatTitleWithUnit, type VisitPart } from './visitPart';
 
@@ -31,7 +31,7 @@ function createChart(label: string, { fluidDays, range, measures: { drink } }: V
   );
 }
 
-function createLog(aside: string, { fluidDays, today, measures: { drink } }: VisitData): TableSection {
+function createLog(aside: string, { fluidDays, today, measures: { drink } }: VisitData): PagedTableSection {
   return {
     title: t('reports.pdf.fluid.log'),
     aside,
@@ -42,7 +42,7 @@ function createLog(aside: string, { fluidDays, today, measures: { drink } }: Vis
       { title: t('reports.pdf.fluid.limit'), weight: 2, isRightAligned: true },
       { title: t('reports.pdf.fluid.difference'), weight: 3, isRightAligned: true },
     ],
-    rows: fluidDays.map((day) => ({
+    rows: fluidDays.map((day) => () => ({
       cells: [
         formatShortDate(day.date, today),
         toStrongCell(formatMeasure(day.totalMl, drink)),

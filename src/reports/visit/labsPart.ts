@@ -23,7 +23,7 @@ export function createLabsPart({ labs, latestLabs, range, today }: VisitData): V
         { title: t('reports.pdf.labs.flag'), weight: 0.9 },
         { title: t('reports.pdf.labs.range'), weight: 2.6, isRightAligned: true },
       ],
-      rows: lines.map(({ name, date, value, flag, range: labRange = '', note }, index) => ({
+      rows: lines.map(({ name, date, value, flag, range: labRange = '', note }, index) => () => ({
         cells: [
           name === lines[index - 1]?.name ? toMutedCell(name) : toStrongCell(name),
           formatDate(date),

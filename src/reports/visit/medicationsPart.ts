@@ -1,4 +1,4 @@
-import { countDoses, isLogged, type Dose } from '../../domain/medications/dose';
+import { COUNTED_STATUSES, countDoses, isLogged, type Dose } from '../../domain/medications/dose';
 import { t } from '../../i18n';
 import { formatDateRange } from '../../i18n/format';
 import { formatMedicationName } from '../../i18n/formatMedications';
@@ -28,10 +28,12 @@ function createDoseRows(doses: readonly Dose[], today: CalendarDate): Row[] {
 
 /** Gives each strength its own row, so that a later change of dose does not relabel earlier doses. */
 function createDosesTable({ doses, today }: VisitData): TableSection {
-  const countedDoses = doses
-    .filter((dose) => isLogged(dose) || dose.status === 'missed')
-    .sort((left, right) => left.medication.name.localeCompare(right.medication.name));
-  const groups = groupBy(countedDoses, ({ medication, dose, unit }) => [medication.id, dose, unit].join('/'));
+  const countedDoses = doses.filter((dose) => isLogged(dose) || dose.status === 'missed');
+  const groups = [...groupBy(countedDoses, ({ medication }) => medication.id).values()]
+    .sort(([left], [right]) => (left?.medication.name ?? '').localeCompare(right?.medication.name ?? ''))
+    .flatMap((medicationDoses) => [
+      ...groupBy(medicationDoses, ({ dose, unit }) => `${dose}/${unit}`).values(),
+    ]);
   return {
     title: t('reports.pdf.medications.doses'),
     aside: t('reports.pdf.medications.missedMeaning'),
@@ -39,13 +41,13 @@ function createDosesTable({ doses, today }: VisitData): TableSection {
     columns: [
       { title: t('reports.pdf.medications.name'), weight: 3.9 },
       { title: t('reports.pdf.medications.dates'), weight: 3 },
-      ...(['taken', 'skipped', 'missed'] as const).map((status) => ({
+      ...COUNTED_STATUSES.map((status) => ({
         title: t(`reports.pdf.medications.${status}`),
         weight: 1.1,
         isRightAligned: true,
       })),
     ],
-    rows: [...groups.values()].flatMap((group) => createDoseRows(group, today)),
+    rows: groups.flatMap((group) => createDoseRows(group, today)),
   };
 }
 

@@ -35,9 +35,9 @@ function createPanel({ trends }: VisitData): TableSection {
 
 export function createSymptomsPart(data: VisitData): VisitPart {
   const readings = data.readings.filter(({ symptoms }) => symptoms.length > 0);
-  const rows = readings.flatMap((reading): Row[] => {
+  const rows = readings.flatMap((reading) => {
     const isNoteInVitalsLog = data.sections.includes('vitals') && hasMeasurement(reading);
-    return reading.symptoms.map(({ name, severity }, index) => ({
+    return reading.symptoms.map(({ name, severity }, index) => (): Row => ({
       cells: [
         formatDateAndTime(reading.takenAt, data.today),
         toStrongCell(formatSymptomName(name)),

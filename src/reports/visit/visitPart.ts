@@ -1,18 +1,19 @@
 import { t } from '../../i18n';
 import { countDaysBetween, type CalendarDate, type DateRange } from '../../lib/dates';
 import type { Tile } from '../kit/overview';
-import type { FigureSection, TableSection } from '../kit/section';
+import type { FigureSection, PagedTableSection, TableSection } from '../kit/section';
 
 /** What one selectable section adds to the visit summary. */
 export interface VisitPart {
-  /** For the first page, like `panel`. */
+  /** A sentence after the modality. It is on the first page, like `tiles` and `panel`. */
+  intro?: string;
   tiles?: Tile[];
   panel?: TableSection;
   charts?: FigureSection[];
   /** Short tables, which follow the charts. */
-  tables?: TableSection[];
+  tables?: PagedTableSection[];
   /** Tables with a row for each entry, which come last. */
-  logs?: TableSection[];
+  logs?: PagedTableSection[];
   loggedDates?: CalendarDate[];
 }
 

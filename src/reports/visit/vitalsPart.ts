@@ -1,18 +1,19 @@
 import { hasBloodPressure, isReadingEmpty, type VitalReading } from '../../domain/vitals/reading';
-import type { TrendFigures } from '../../domain/vitals/trends';
-import { listWeights } from '../../domain/vitals/weights';
+import type { TrendFigures, WeightTrend } from '../../domain/vitals/trends';
+import type { Weight } from '../../domain/vitals/weights';
 import { t } from '../../i18n';
-import { formatMeasureValue, getUnitLabel } from '../../i18n/format';
+import { formatMeasure, formatMeasureValue, getUnitLabel } from '../../i18n/format';
 import { formatRecorded } from '../../i18n/formatDialysis';
 import { formatBloodPressure } from '../../i18n/formatVitals';
 import { toCalendarDate } from '../../lib/dates';
+import { formatShortDate } from '../../lib/formatDates';
 import { formatNumber } from '../../lib/formatNumbers';
+import { createWeightTile, hasFever } from '../figures';
 import type { Tile } from '../kit/overview';
 import type { TableSection } from '../kit/section';
 import { toAlertCell, toStrongCell, type Row } from '../kit/table';
 import { formatDateAndTime } from '../panels';
 import type { VisitData } from '../reportData';
-import { createWeightTile, hasFever } from '../figures';
 import { formatLoggedDays, formatTitleWithUnit, type VisitPart } from './visitPart';
 import { listPressureCharts, listWeightCharts } from './vitalsCharts';
 
@@ -100,16 +101,34 @@ function createPressureTile({ trends: { bloodPressure } }: VisitData): Tile {
   };
 }
 
+function getLatestWeight(trend: WeightTrend): Weight {
+  const { latest, latestAt } = trend;
+  const source = (['postDialysis', 'preDialysis'] as const).find((candidate) => {
+    const point = trend[`${candidate}Points`].at(-1);
+    return point?.time === Date.parse(latestAt) && point.value === latest;
+  });
+  return { weightKg: latest, takenAt: latestAt, source: source ?? 'reading' };
+}
+
+function formatLastTarget({ targetWeights, measures, today }: VisitData): string | undefined {
+  return formatRecorded(targetWeights.at(-1), ({ weightKg, startsOn }) =>
+    t('reports.pdf.vitals.targetSince', {
+      weight: formatMeasure(weightKg, measures.weight),
+      date: formatShortDate(startsOn, today),
+    }),
+  );
+}
+
 export function createVitalsPart(data: VisitData): VisitPart {
   const readings = data.readings.filter(hasMeasurement);
   const loggedDates = readings.map(({ takenAt }) => toCalendarDate(takenAt));
-  const sessions = data.dialysisDays.flatMap((day) => day.sessions);
-  const latestWeight = listWeights(readings, sessions).at(-1);
+  const latestWeight = data.trends.weight && getLatestWeight(data.trends.weight);
   const target =
     latestWeight &&
     data.targetWeights.findLast(({ startsOn }) => startsOn <= toCalendarDate(latestWeight.takenAt));
   return {
     loggedDates,
+    intro: formatLastTarget(data),
     tiles: [createWeightTile(data, latestWeight, target?.weightKg), createPressureTile(data)],
     charts: [...listWeightCharts(data), ...listPressureCharts(data)],
     tables: [createFiguresTable(data)],
@@ -126,7 +145,7 @@ export function createVitalsPart(data: VisitData): VisitPart {
             isRightAligned: true,
           })),
         ],
-        rows: readings.map((reading) => createReadingRow(reading, data)),
+        rows: readings.map((reading) => () => createReadingRow(reading, data)),
       },
     ],
   };

@@ -86,20 +86,20 @@ describe('the visit summary after 5 mg on three weekdays becomes 10 mg daily', (
     return context;
   }
 
-  function getSummaryText(runtime: Runtime) {
+  async function getSummaryText(runtime: Runtime) {
     const range = { start: '2027-01-04', end: '2027-01-12' };
-    return listPageTexts(createVisitSummary(runtime, { range, sections: ['medications'] })).join('');
+    return listPageTexts(await createVisitSummary(runtime, { range, sections: ['medications'] })).join('');
   }
 
   const EXPECTED_ROWS = 'Amlodipine 5 mg Jan 4 to Jan 8 3 0 0 Amlodipine 10 mg Jan 11 to Jan 12 0 0 2';
 
-  it('has three taken 5 mg doses and misses only 10 mg doses', () => {
-    expect(getSummaryText(changeSchedule().runtime)).toContain(EXPECTED_ROWS);
+  it('has three taken 5 mg doses and misses only 10 mg doses', async () => {
+    expect(await getSummaryText(changeSchedule().runtime)).toContain(EXPECTED_ROWS);
   });
 
-  it('has the same rows after a later edit archives the first schedule', () => {
+  it('has the same rows after a later edit archives the first schedule', async () => {
     const { runtime, medId } = changeSchedule();
     updateMedication(runtime, medId, { dose: 20 });
-    expect(getSummaryText(runtime)).toContain(EXPECTED_ROWS);
+    expect(await getSummaryText(runtime)).toContain(EXPECTED_ROWS);
   });
 });

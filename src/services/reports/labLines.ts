@@ -1,10 +1,11 @@
-import { isOutOfRange, type FlaggedLabResult } from '../../domain/labs/flags';
+import { flagLabResult, isOutOfRange, type FlaggedLabResult } from '../../domain/labs/flags';
 import type { LabTest } from '../../domain/labs/lab';
 import { t } from '../../i18n';
 import { formatLabFlag, formatLabRange, formatLabResult } from '../../i18n/formatLabs';
-import type { DateRange } from '../../lib/dates';
+import type { CalendarDate, DateRange } from '../../lib/dates';
 import type { LabLine, VisitData } from '../../reports/reportData';
 import { listLabHistories, listLatestLabResults } from '../labs/labResults.service';
+import { getLabModality, listStoredLabTests } from '../labs/labTests.service';
 import type { Runtime } from '../runtime';
 
 function toLabLine({ id, name }: LabTest, result: FlaggedLabResult): LabLine {
@@ -23,11 +24,17 @@ export function listLatestLabLines(runtime: Runtime): LabLine[] {
   return listLatestLabResults(runtime).map(({ test, latest }) => toLabLine(test, latest));
 }
 
+function findLineBefore(runtime: Runtime, test: LabTest, date: CalendarDate): LabLine | undefined {
+  const result = runtime.records.getNewest('labResult', { group: test.id, to: date });
+  return result && toLabLine(test, flagLabResult(result, test, getLabModality(runtime)));
+}
+
 export function getVisitLabs(runtime: Runtime, range: DateRange): Pick<VisitData, 'labs' | 'latestLabs'> {
-  const linesByTest = listLabHistories(runtime, range).map(({ test, results }) =>
-    results.map((result) => toLabLine(test, result)),
-  );
-  const earlierLines = listLatestLabLines(runtime).filter(({ date }) => date < range.start);
+  const histories = listLabHistories(runtime, range);
+  const linesByTest = histories.map(({ test, results }) => results.map((result) => toLabLine(test, result)));
+  const earlierLines = listStoredLabTests(runtime)
+    .filter(({ id }) => !histories.some(({ test }) => test.id === id))
+    .flatMap((test) => findLineBefore(runtime, test, range.start) ?? []);
   return {
     labs: linesByTest.flat(),
     latestLabs: [...linesByTest.flatMap((lines) => lines.slice(0, 1)), ...earlierLines],

@@ -45,6 +45,23 @@ describe('createSnapshot', () => {
     expect(getText(runtime)).toContain('154.3 lb');
   });
 
+  it('compares the weight with the target of its day, as the Vitals screen does', () => {
+    const runtime = createTestRuntime();
+    saveRecord(runtime, 'targetWeight', { startsOn: '2026-12-01', weightKg: 70 });
+    saveRecord(runtime, 'targetWeight', { startsOn: '2027-01-08', weightKg: 65 });
+    saveRecord(runtime, 'vitalReading', { takenAt: '2027-01-04T14:00:00Z', weightKg: 71.2, symptoms: [] });
+
+    expect(getText(runtime)).toContain('71.2 kg 1.2 kg above target');
+  });
+
+  it('shows the instruction of a medication', () => {
+    const runtime = createTestRuntime();
+    const schedule = { perDose: 1, times: ['08:00'], days: EVERY_WEEKDAY };
+    addMedication(runtime, { name: 'Sevelamer', form: 'tablet', note: 'with food', ...schedule });
+
+    expect(getText(runtime)).toContain('Every day at 8:00 AM, with food');
+  });
+
   it('lists the urgent contact first', () => {
     const runtime = createTestRuntime();
     saveRecord(runtime, 'careContact', { role: 'nephrologist', name: 'Dr. Lee', phone: '555 0101' });

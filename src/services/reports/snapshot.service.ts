@@ -1,4 +1,4 @@
-import { getRangeEndingOn } from '../../lib/dates';
+import { getRangeEndingOn, toCalendarDate } from '../../lib/dates';
 import type { Report } from '../../reports/kit/document';
 import { renderSnapshot } from '../../reports/renderSnapshot';
 import { listUpcomingAppointments } from '../appointments/appointments.service';
@@ -21,14 +21,15 @@ const RECENT_VITALS_DAY_COUNT = 30;
 export function createSnapshot(runtime: Runtime): Report {
   const context = getReportContext(runtime);
   const { today } = context;
+  const weight = getLatestWeight(runtime);
   return renderSnapshot(
     {
       ...context,
       dialysisDays: listRecentDialysisDays(runtime, RECENT_SESSION_COUNT).slice(0, RECENT_DAY_COUNT),
       fluidDays: listRecentFluidDays(runtime, RECENT_DAY_COUNT),
       fluidToday: getFluidToday(runtime),
-      weight: getLatestWeight(runtime),
-      targetWeightKg: getTargetWeightOn(runtime, today)?.weightKg,
+      weight,
+      targetWeightKg: weight && getTargetWeightOn(runtime, toCalendarDate(weight.takenAt))?.weightKg,
       bloodPressure: getLatestBloodPressure(runtime),
       recentTrends: getVitalsTrends(runtime, getRangeEndingOn(today, RECENT_VITALS_DAY_COUNT)),
       latestLabs: listLatestLabLines(runtime),

@@ -3,6 +3,7 @@ import { addOverload, listPageTexts, NOTE_WORDS } from '../../../test/support/re
 import { createDoseId } from '../../domain/medications/dose';
 import { EVERY_WEEKDAY } from '../../domain/medications/medication';
 import type { ReadingDraft } from '../../domain/vitals/reading';
+import { listDates } from '../../lib/dates';
 import { VISIT_SECTIONS, type VisitOptions } from '../../reports/visitOptions';
 import { saveSession } from '../dialysis.service';
 import { saveLabDraw } from '../labs/labDraw.service';
@@ -15,8 +16,8 @@ import { createVisitSummary } from './visitSummary.service';
 
 const OPTIONS: VisitOptions = { range: { start: '2027-01-01', end: '2027-01-10' }, sections: VISIT_SECTIONS };
 
-function listPages(runtime: Runtime, options: Partial<VisitOptions> = {}) {
-  return listPageTexts(createVisitSummary(runtime, { ...OPTIONS, ...options }));
+async function listPages(runtime: Runtime, options: Partial<VisitOptions> = {}) {
+  return listPageTexts(await createVisitSummary(runtime, { ...OPTIONS, ...options }));
 }
 
 function addReading(runtime: Runtime, localTime: string, values: Partial<ReadingDraft>) {
@@ -39,18 +40,18 @@ function addPotassium(runtime: Runtime, drawnAt: string, value: number) {
 describe('createVisitSummary', () => {
   const sampleRuntime = createTestRuntime({ scenario: 'pd-manual' });
 
-  it('is one page when nothing is logged', () => {
-    expect(listPages(createTestRuntime())).toEqual([expect.stringContaining('0 of 10 days logged')]);
+  it('is one page when nothing is logged', async () => {
+    expect(await listPages(createTestRuntime())).toEqual([expect.stringContaining('0 of 10 days logged')]);
   });
 
-  it('names the file after the patient and the range', () => {
-    expect(createVisitSummary(sampleRuntime, OPTIONS).fileName).toBe(
+  it('names the file after the patient and the range', async () => {
+    expect((await createVisitSummary(sampleRuntime, OPTIONS)).fileName).toBe(
       'Visit summary - Sam Carter - 2027-01-01 to 2027-01-10.pdf',
     );
   });
 
-  it('repeats the range, the name, the page number and the disclaimer on each page', () => {
-    const pages = listPages(sampleRuntime);
+  it('repeats the range, the name, the page number and the disclaimer on each page', async () => {
+    const pages = await listPages(sampleRuntime);
 
     expect(pages.length).toBeGreaterThan(1);
     pages.forEach((text, index) => {
@@ -59,8 +60,10 @@ describe('createVisitSummary', () => {
     });
   });
 
-  it('references no external resource', () => {
-    expect(createVisitSummary(sampleRuntime, OPTIONS).html).not.toMatch(/src=|href=|url\(|@import|<script/);
+  it('references no external resource', async () => {
+    expect((await createVisitSummary(sampleRuntime, OPTIONS)).html).not.toMatch(
+      /src=|href=|url\(|@import|<script/,
+    );
   });
 
   it.each([
@@ -72,53 +75,55 @@ describe('createVisitSummary', () => {
     ['medications', /medications|Allergies|Doses/],
     ['transplant', /PRA|Waiting time/],
     ['appointments', /appointments/i],
-  ])('leaves out %s when its toggle is off', (excludedSection, pattern) => {
+  ])('leaves out %s when its toggle is off', async (excludedSection, pattern) => {
     const sections = VISIT_SECTIONS.filter((section) => section !== excludedSection);
 
-    expect(listPages(sampleRuntime).join('')).toMatch(pattern);
-    expect(listPages(sampleRuntime, { sections }).join('')).not.toMatch(pattern);
+    expect((await listPages(sampleRuntime)).join('')).toMatch(pattern);
+    expect((await listPages(sampleRuntime, { sections })).join('')).not.toMatch(pattern);
   });
 
-  it('includes the first and the last minute of the range, and nothing after it', () => {
+  it('includes the first and the last minute of the range, and nothing after it', async () => {
     const runtime = createTestRuntime();
     addReading(runtime, '2027-01-01T00:00', { systolic: 121, diastolic: 71 });
     addReading(runtime, '2027-01-10T23:59', { systolic: 132, diastolic: 82 });
     addReading(runtime, '2027-01-11T00:00', { systolic: 143, diastolic: 93 });
 
-    const logText = listPages(runtime).join('').split('Vital readings')[1]!;
+    const logText = (await listPages(runtime)).join('').split('Vital readings')[1]!;
 
     expect(logText.match(/\d+\/\d+/g)).toEqual(['121/71', '132/82']);
   });
 
-  it('averages UF over the logged days only', () => {
+  it('averages UF over the logged days only', async () => {
     const runtime = createTestRuntime();
     addExchange(runtime, '2027-01-02T08:00', 2200);
     addExchange(runtime, '2027-01-08T08:00', 2400);
 
-    const [firstPage] = listPages(runtime);
+    const [firstPage] = await listPages(runtime);
 
     expect(firstPage).toContain('+300 mL Average of 2 days');
     expect(firstPage).toContain('2 of 10 days logged');
   });
 
-  it('dates cloudy effluent and fever on the first page', () => {
+  it('dates cloudy effluent and fever on the first page', async () => {
     const runtime = createTestRuntime();
     addExchange(runtime, '2027-01-03T08:00', 2200, 'cloudy');
     addReading(runtime, '2027-01-04T09:00', { tempC: 38.2 });
 
-    expect(listPages(runtime)[0]).toContain('Fever, 38.2 °C Jan 4, 9:00 AM Cloudy effluent Jan 3, 8:00 AM');
+    expect((await listPages(runtime))[0]).toContain(
+      'Fever, 38.2 °C Jan 4, 9:00 AM Cloudy effluent Jan 3, 8:00 AM',
+    );
   });
 
-  it('compares the latest weight with the target of its day', () => {
+  it('compares the latest weight with the target of its day', async () => {
     const runtime = createTestRuntime();
     saveRecord(runtime, 'targetWeight', { startsOn: '2026-12-01', weightKg: 70 });
     saveRecord(runtime, 'targetWeight', { startsOn: '2027-01-08', weightKg: 65 });
     addReading(runtime, '2027-01-04T09:00', { weightKg: 71.2 });
 
-    expect(listPages(runtime)[0]).toContain('71.2 kg 1.2 kg above target');
+    expect((await listPages(runtime))[0]).toContain('71.2 kg 1.2 kg above target');
   });
 
-  it('shows the listing status, the PRA and an overdue item on the first page', () => {
+  it('shows the listing status, the PRA and an overdue item on the first page', async () => {
     const runtime = createTestRuntime();
     saveListingChange(runtime, {
       status: 'onHold',
@@ -127,26 +132,88 @@ describe('createVisitSummary', () => {
     });
     saveRecord(runtime, 'praEntry', { date: '2027-01-02', percent: 99.95, type: 'cPRA' });
 
-    expect(listPages(runtime)[0]).toMatch(/On hold.*99\.95%.*Follow up on the hold Overdue, Jan 5/);
+    expect((await listPages(runtime))[0]).toMatch(/On hold.*99\.95%.*Follow up on the hold Overdue, Jan 5/);
   });
 
-  it('flags the last result in the range, and ignores a later one', () => {
+  it('flags the last result in the range, and ignores a later one', async () => {
     const runtime = createTestRuntime();
     addPotassium(runtime, '2027-01-02', 4.2);
     addPotassium(runtime, '2027-01-10', 5.8);
     addPotassium(runtime, '2027-01-11', 4.4);
 
-    expect(listPages(runtime)[0]).toContain('Potassium 5.8 mEq/L High Jan 10');
+    expect((await listPages(runtime))[0]).toContain('Potassium 5.8 mEq/L High Jan 10');
   });
 
-  it('flags a result from before the range while it is still the latest', () => {
+  it('flags a result from before the range while it is still the latest', async () => {
     const runtime = createTestRuntime();
     addPotassium(runtime, '2026-12-20', 5.8);
 
-    expect(listPages(runtime)[0]).toContain('Potassium 5.8 mEq/L High Dec 20, 2026');
+    expect((await listPages(runtime))[0]).toContain('Potassium 5.8 mEq/L High Dec 20, 2026');
   });
 
-  it('keeps the strength and the schedule that past doses had', () => {
+  it('flags the last result before a past range, even when a later one exists', async () => {
+    const runtime = createTestRuntime();
+    addPotassium(runtime, '2026-12-20', 5.8);
+    addPotassium(runtime, '2027-01-11', 4.4);
+
+    expect((await listPages(runtime))[0]).toContain('Potassium 5.8 mEq/L High Dec 20, 2026');
+  });
+
+  it('states the target weight on the first page', async () => {
+    const runtime = createTestRuntime({ units: 'imperial' });
+    saveRecord(runtime, 'targetWeight', { startsOn: '2027-01-08', weightKg: 70 });
+
+    expect((await listPages(runtime))[0]).toContain('Target weight 154.3 lb since Jan 8.');
+  });
+
+  it('does not show a post-weight that was taken after the range', async () => {
+    const runtime = createTestRuntime();
+    const startAt = new Date('2027-01-10T22:00').toISOString();
+    saveSession(runtime, { kind: 'homeHd', startAt, durationMin: 420, preWeightKg: 72, postWeightKg: 70 });
+
+    expect((await listPages(runtime))[0]).toContain('Pre-dialysis weight 72.0 kg');
+  });
+
+  it('lists each day of a long range once and in order', async () => {
+    const runtime = createTestRuntime();
+    const range = { start: '2026-10-01', end: '2027-01-10' };
+    const dates = listDates(range);
+    dates.forEach((date, index) => addExchange(runtime, `${date}T00:00`, 2100 + index));
+
+    const text = (await listPages(runtime, { range })).slice(1).join('');
+
+    expect(text.match(/\+\d+/g)).toEqual(dates.map((_, index) => `+${100 + index}`));
+  });
+
+  it('lets a timer run while it works', async () => {
+    const onTimeout = jest.fn();
+    setTimeout(onTimeout, 0);
+
+    await createVisitSummary(sampleRuntime, OPTIONS);
+
+    expect(onTimeout).toHaveBeenCalled();
+  });
+
+  it('reports progress that rises to 1', async () => {
+    const fractions: number[] = [];
+
+    await createVisitSummary(sampleRuntime, OPTIONS, { onProgress: (fraction) => fractions.push(fraction) });
+
+    expect(fractions).toEqual([...fractions].sort((left, right) => left - right));
+    expect(fractions.at(-1)).toBe(1);
+  });
+
+  it('rejects before the next slice when its signal is aborted', async () => {
+    const controller = new AbortController();
+    const onProgress = jest.fn(() => controller.abort());
+
+    const summary = createVisitSummary(sampleRuntime, OPTIONS, { signal: controller.signal, onProgress });
+
+    await expect(summary).rejects.toThrow();
+    expect(onProgress).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the strength and the schedule that past doses had', async () => {
     const runtime = createTestRuntime({ now: '2027-01-04T06:00:00-05:00' });
     const regimen = { dose: 5, unit: 'mg', perDose: 1, times: ['08:00'], days: [1, 3, 5] };
     const { id } = addMedication(runtime, { name: 'Amlodipine', form: 'tablet', ...regimen });
@@ -157,31 +224,27 @@ describe('createVisitSummary', () => {
     runtime.ports.clock.setNow('2027-01-11T06:00:00-05:00');
     updateMedication(runtime, id, { dose: 10, days: EVERY_WEEKDAY });
 
-    expect(listPages(runtime).join('')).toContain(
+    expect((await listPages(runtime)).join('')).toContain(
       'Taken Skipped Missed Amlodipine 5 mg Jan 4 to Jan 8 3 0 0',
     );
   });
 
   it.each([[['vitals', 'symptoms']], [['symptoms']]] as const)(
     'prints a note once with sections %j',
-    (sections) => {
+    async (sections) => {
       const runtime = createTestRuntime();
       const symptoms = [{ name: 'cramps', severity: 2 as const }];
       addReading(runtime, '2027-01-04T09:00', { pulse: 70, symptoms, notes: 'After walking' });
 
-      expect(
-        listPages(runtime, { sections })
-          .join('')
-          .match(/After walking/g),
-      ).toHaveLength(1);
+      expect((await listPages(runtime, { sections })).join('').match(/After walking/g)).toHaveLength(1);
     },
   );
 
-  it('continues a long note over pages without losing a word', () => {
+  it('continues a long note over pages without losing a word', async () => {
     const runtime = createTestRuntime({ now: '2027-01-10T12:00:00-05:00' });
     addOverload(runtime);
 
-    const pages = listPages(runtime).filter((text) => /word\d+/.test(text));
+    const pages = (await listPages(runtime)).filter((text) => /word\d+/.test(text));
 
     expect(pages.length).toBeGreaterThan(1);
     expect(pages.join('').match(/word\d+/g)).toEqual(NOTE_WORDS);

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useColor } from '../../../components/theme';
 import { useRuntime } from '../../../contexts/runtime';
@@ -16,7 +17,7 @@ import { DeliveryBar } from './DeliveryBar';
 
 interface ReportPreviewProps {
   title: string;
-  /** A new function creates the report again. */
+  /** Must keep its identity between renders. */
   createReport: CreateReport;
 }
 
@@ -24,7 +25,7 @@ export function ReportPreview({ title, createReport }: ReportPreviewProps): Reac
   const { t } = useTranslation();
   const { HtmlPreview } = useRuntime().ports;
   const spinnerColor = useColor('accent');
-  const { report, hasFailed, markFailed, retry } = useReport(createReport);
+  const { report, fraction, hasFailed, markFailed, retry } = useReport(createReport);
 
   if (hasFailed) {
     return (
@@ -65,6 +66,9 @@ export function ReportPreview({ title, createReport }: ReportPreviewProps): Reac
           <Text tone="muted" className="text-center">
             {t('reports.preview.loading')}
           </Text>
+          <View className="h-2 w-56">
+            {fraction > 0 && <ProgressBar label={t('reports.preview.loading')} fraction={fraction} />}
+          </View>
         </View>
       )}
     </View>
