@@ -32,6 +32,21 @@ export const states: ScreenState[] = [
       await pressControl(page, 'Save');
     },
   },
+  {
+    name: 'labs-detail-custom',
+    ...DRAW,
+    scenario: 'new-patient',
+    prepare: async (page) => {
+      await searchCatalog(page, 'Uric acid');
+      await pressControl(page, 'Create your own test');
+      await typeText(page, 'Unit', 'mg/dL');
+      await pressControl(page, 'Add test');
+      await typeText(page, 'Uric acid', '6.2');
+      await pressControl(page, 'Save');
+      await pressControl(page, 'Labs', 'tab');
+      await pressControl(page, /^Uric acid/);
+    },
+  },
   { name: 'labs-info', ...DETAIL, prepare: (page) => pressControl(page, /^Learn about this test/) },
   {
     name: 'labs-range',

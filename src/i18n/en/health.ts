@@ -25,10 +25,7 @@ export const health = {
   read: {
     title: 'Add from {{platform}}',
     labels: { bloodPressure: 'Blood pressure from a cuff', weight: 'Weight from a scale' },
-    descriptions: {
-      bloodPressure: 'Adds readings from other apps to Vitals',
-      weight: 'Adds weights from other apps to Vitals',
-    },
+    description: 'Appears in Vitals',
     footer: 'Starts with the last 30 days, then adds new readings when you open Renday.',
     hiddenDenial:
       'Nothing arriving? Apple Health does not tell Renday when reading is not allowed. {{steps}}',

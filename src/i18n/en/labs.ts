@@ -7,7 +7,7 @@ export const labs = {
   lastDraw: 'Latest results from {{date}}',
   add: 'Add results',
   emptyTitle: 'No lab results yet',
-  emptyMessage: 'Add the numbers from your latest blood test and see how they change from month to month.',
+  emptyMessage: 'Add the numbers from your latest blood test and see how they change.',
   search: 'Search tests',
   noMatch: 'No test matches “{{query}}”.',
   noResults: 'No results yet',

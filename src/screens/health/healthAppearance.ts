@@ -10,7 +10,7 @@ import type { HealthType } from '../../domain/health/sample';
 export const HEALTH_APPEARANCE: Record<HealthType, { icon: IconComponent; tone: Tone }> = {
   bloodPressure: { icon: HeartPulse, tone: 'vitals' },
   pulse: { icon: Activity, tone: 'vitals' },
-  weight: { icon: Weight, tone: 'vitals' },
-  temperature: { icon: Thermometer, tone: 'vitals' },
+  weight: { icon: Weight, tone: 'accent' },
+  temperature: { icon: Thermometer, tone: 'warning' },
   water: { icon: Droplet, tone: 'accent' },
 };

@@ -68,7 +68,7 @@ export function ReadSection(): ReactElement {
             key={type}
             access={{ direction: 'read', type }}
             label={t(`health.read.labels.${type}`)}
-            description={t(`health.read.descriptions.${type}`)}
+            description={t('health.read.description')}
           />
         ))}
       </RowGroup>
