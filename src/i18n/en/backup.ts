@@ -41,7 +41,7 @@ export const backup = {
     },
     undelete_one: 'Bring back {{count, number}} deleted record',
     undelete_other: 'Bring back {{count, number}} deleted records',
-    undeleteHint: 'Deleted on this phone after the file was made.',
+    undeleteHint: 'Deleted after this file was made.',
     upToDateTitle: 'Nothing new in this file',
     upToDateMessage: 'This phone is already up to date with it.',
     confirm_one: 'Restore {{count, number}} record',
