@@ -131,6 +131,8 @@ const config: ExpoConfig = {
         },
       },
     ],
+    // The text is English only, and the charts are positioned from the left.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-font', { fonts: FONT_FILES }],
     [
       'expo-splash-screen',

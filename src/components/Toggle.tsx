@@ -1,4 +1,5 @@
 import { Switch } from 'heroui-native/switch';
+import { cn } from 'heroui-native/utils';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { Pressable, View } from 'react-native';
 import { useWriteLock } from '../contexts/useWriteLock';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useColor } from './theme';
+import { useColor, useIsStacked } from './theme';
 
 export interface ToggleProps {
   label: string;
@@ -31,6 +32,7 @@ export function Toggle({
   className = 'px-4',
 }: ToggleProps): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const trackColors: [string, string] = [useColor('muted'), useColor('accent')];
   const { isLocked, guardPress } = useWriteLock(requiresWrite);
   const handlePress = guardPress(() => onChange(!isOn));
@@ -39,9 +41,9 @@ export function Toggle({
       accessible={false}
       tabIndex={-1}
       onPress={isDisabled ? undefined : handlePress}
-      className={`min-h-14 flex-row items-center gap-3 py-3 ${className}`}
+      className={cn('min-h-14 gap-3 py-3', isStacked ? 'items-start' : 'flex-row items-center', className)}
     >
-      <View className="flex-1">
+      <View className={isStacked ? 'self-stretch' : 'flex-1'}>
         <Text variant="label" tone={isDisabled ? 'muted' : 'foreground'}>
           {label}
         </Text>
