@@ -100,14 +100,16 @@ for (const { regionCode, paperName } of PAPER_CASES) {
       expect(pages.join('').match(/word\d+/g)).toEqual(NOTE_WORDS);
     });
 
-    test('nothing overflows in a wide font at the smaller print scale', async ({ page }) => {
-      const runtime = createRuntime(regionCode, 'pd-cycler');
-      expect(await listOverflows(page, await createFullSummary(runtime))).toEqual([]);
+    for (const scenario of ['pd-cycler', 'home-hd'] as const) {
+      test(`nothing of ${scenario} overflows in a wide font at the smaller print scale`, async ({ page }) => {
+        const runtime = createRuntime(regionCode, scenario);
+        expect(await listOverflows(page, await createFullSummary(runtime))).toEqual([]);
 
-      addOverload(runtime);
-      expect(await listOverflows(page, createSnapshot(runtime))).toEqual([]);
-      expect(await listOverflows(page, await createFullSummary(runtime))).toEqual([]);
-    });
+        addOverload(runtime);
+        expect(await listOverflows(page, createSnapshot(runtime))).toEqual([]);
+        expect(await listOverflows(page, await createFullSummary(runtime))).toEqual([]);
+      });
+    }
   });
 }
 
