@@ -29,6 +29,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: TEST_ROOTS,
     testMatch: ['**/*.test.tsx', '**/src/adapters/**/*.test.ts'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.js'],

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, IconButton } from '../components/Button';
+import { DeleteButton } from '../components/DeleteButton';
 import { FieldMessage } from '../components/forms/FieldMessage';
 import type { SchemaForm } from '../components/forms/useSchemaForm';
 import { Text } from '../components/Text';
@@ -135,16 +135,7 @@ export function FormSheetLayout<Values extends FieldValues, Output>({
   return (
     <SheetLayout {...sheetProps} footer={footer} canDragToClose={!isDirty}>
       {children}
-      {onDelete && (
-        <Button
-          variant="tinted"
-          tone="danger"
-          icon={Trash}
-          requiresWrite
-          label={t('common.delete')}
-          onPress={() => void commit(onDelete)}
-        />
-      )}
+      {onDelete && <DeleteButton onPress={() => void commit(onDelete)} />}
     </SheetLayout>
   );
 }

@@ -3,7 +3,7 @@ export const PLAN_IDS = ['annual', 'sixMonth', 'quarterly', 'monthly'] as const;
 
 export type PlanId = (typeof PLAN_IDS)[number];
 
-export const PLAN_MONTH_COUNTS: Record<PlanId, number> = {
+const PLAN_MONTH_COUNTS: Record<PlanId, number> = {
   annual: 12,
   sixMonth: 6,
   quarterly: 3,

@@ -1,9 +1,9 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
 import { useDoubleTapGuard } from '../../components/useDoubleTapGuard';
 import { useNavigator } from '../../contexts/navigator';
 import { useRecord } from '../../contexts/useQuery';
@@ -30,11 +30,7 @@ function DeleteButtons({ appointment }: { appointment: Appointment }): ReactElem
 
   return (
     <>
-      <Button
-        variant="tinted"
-        tone="danger"
-        icon={Trash}
-        requiresWrite
+      <DeleteButton
         label={t(appointment.series ? 'appointments.detail.deleteOne' : 'appointments.detail.delete')}
         onPress={() => handleDelete('one')}
       />

@@ -1,13 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
@@ -75,14 +75,7 @@ function ContactPage({ contact }: { contact: CareContact }): ReactElement {
           message={t('careTeam.detail.urgentMessage')}
         />
       )}
-      <Button
-        variant="tinted"
-        tone="danger"
-        icon={Trash}
-        requiresWrite
-        label={t('careTeam.detail.delete')}
-        onPress={handleDelete}
-      />
+      <DeleteButton label={t('careTeam.detail.delete')} onPress={handleDelete} />
     </PageLayout>
   );
 }

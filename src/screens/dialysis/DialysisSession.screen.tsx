@@ -1,11 +1,11 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
 import { Card } from '../../components/Card';
 import { SafetyPrompt } from '../../components/SafetyPrompt';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -70,14 +70,7 @@ export function DialysisSessionScreen({ sessionId }: { sessionId: string }): Rea
           </Card>
         </>
       ) : null}
-      <Button
-        variant="plain"
-        tone="danger"
-        icon={Trash}
-        requiresWrite
-        label={t('common.delete')}
-        onPress={handleDelete}
-      />
+      <DeleteButton onPress={handleDelete} />
     </PageLayout>
   );
 }

@@ -3,12 +3,12 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { Button, IconButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
+import { DeleteButton } from '../../components/DeleteButton';
 import { FactRow } from '../../components/FactRow';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -112,14 +112,7 @@ function MedicationPage({ medication }: { medication: Medication }): ReactElemen
         )}
       </RowGroup>
       {state !== 'stopped' && <StateControls medication={medication} />}
-      <Button
-        variant="tinted"
-        tone="danger"
-        icon={Trash}
-        requiresWrite
-        label={t('common.delete')}
-        onPress={handleDelete}
-      />
+      <DeleteButton onPress={handleDelete} />
     </PageLayout>
   );
 }

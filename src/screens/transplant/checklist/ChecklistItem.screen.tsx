@@ -1,9 +1,9 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton } from '../../../components/Button';
+import { IconButton } from '../../../components/Button';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
@@ -54,15 +54,7 @@ function ItemPage({ item }: { item: ChecklistItem }): ReactElement {
         </>
       ) : null}
       <ItemHistory item={item} />
-      <Button
-        variant="tinted"
-        tone="danger"
-        icon={Trash}
-        requiresWrite
-        label={t('checklist.detail.delete')}
-        onPress={handleDelete}
-        className="mt-2"
-      />
+      <DeleteButton label={t('checklist.detail.delete')} onPress={handleDelete} />
     </PageLayout>
   );
 }
