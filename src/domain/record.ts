@@ -5,6 +5,8 @@ import type { Bounds } from '../lib/measures';
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 10_000;
 
+const UTC_INSTANT_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
+
 /** Ids are part of storage keys and deep links, so they cannot contain a slash. */
 export const idSchema = z.string().regex(/^[\w.:@-]{1,200}$/);
 /** Normalizes to UTC with milliseconds, so that instants compare as strings. */
@@ -16,6 +18,7 @@ export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
 
 function toUtcInstant(text: string): string {
+  if (text.length === UTC_INSTANT_LENGTH && text.endsWith('Z')) return text;
   const time = new Date(text);
   return Number.isNaN(time.getTime()) ? text : time.toISOString();
 }

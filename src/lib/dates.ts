@@ -82,6 +82,6 @@ export function getRangeEndingOn(end: CalendarDate, dayCount: number): DateRange
 export function toInstantRange({ start, end }: DateRange): { from: Instant; to: Instant } {
   return {
     from: toLocalDate(start).toISOString(),
-    to: toLocalDate(addCalendarDays(end, 1)).toISOString(),
+    to: toLocalDate(end, '24:00').toISOString(),
   };
 }

@@ -1,6 +1,7 @@
 import {
   countTrialDaysLeft,
   resolveEntitlement,
+  resolveEntitlementState,
   storeSubscriptionSchema,
   type Entitlement,
 } from '../domain/entitlement/entitlement';
@@ -35,9 +36,8 @@ export class WriteLockedError extends Error {
 
 /** The earliest known setup, or the current time before any setup. */
 function getTrialStart(runtime: Runtime): Instant {
-  const now = getNow(runtime).toISOString();
-  const deviceStart = runtime.deviceState.get(trialStartValue) ?? now;
-  const profileStart = runtime.records.get('profile', PROFILE_ID)?.createdAt ?? now;
+  const deviceStart = runtime.deviceState.get(trialStartValue) ?? getNow(runtime).toISOString();
+  const profileStart = runtime.records.get('profile', PROFILE_ID)?.createdAt ?? deviceStart;
   return deviceStart < profileStart ? deviceStart : profileStart;
 }
 
@@ -62,7 +62,8 @@ export function getTrialDaysLeft(runtime: Runtime): number | undefined {
 }
 
 export function isLapsed(runtime: Runtime): boolean {
-  return getEntitlement(runtime).state === 'lapsed';
+  const subscription = runtime.deviceState.get(storeSubscriptionValue);
+  return resolveEntitlementState(getTrialStart(runtime), subscription, getNow(runtime)) === 'lapsed';
 }
 
 /** The single write check. Every edit that the patient makes passes through it. */

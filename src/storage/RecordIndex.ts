@@ -14,6 +14,13 @@ export interface DatePartitionQuery {
   isDescending: boolean;
 }
 
+/** Returns the node that lists `path`, or `undefined` for a collection's root. */
+function findParent(path: string): { path: string; entry: string } | undefined {
+  const separatorIndex = path.lastIndexOf('/');
+  if (separatorIndex < 0) return undefined;
+  return { path: path.slice(0, separatorIndex), entry: path.slice(separatorIndex + 1) };
+}
+
 /**
  * A tree of sorted string lists with one key per node. `index/fluidEntry` lists years, `index/fluidEntry/2027`
  * lists months, and `index/fluidEntry/2027/01/10` lists record ids. No node grows with the length of the
@@ -39,13 +46,12 @@ export class RecordIndex {
   }
 
   /** Writes parents before children, so an interrupted write leaves at most an entry with no target. */
-  addId(partition: string, id: string): void {
-    const segments = [...partition.split('/'), id];
-    segments.slice(1).forEach((entry, index) => {
-      const path = segments.slice(0, index + 1).join('/');
-      const entries = this.listEntries(path);
-      if (!entries.includes(entry)) this.writeEntries(path, [...entries, entry].sort());
-    });
+  addEntry(path: string, addedEntry: string): void {
+    const entries = this.listEntries(path);
+    if (entries.includes(addedEntry)) return;
+    const parent = entries.length === 0 ? findParent(path) : undefined;
+    if (parent) this.addEntry(parent.path, parent.entry);
+    this.writeEntries(path, [...entries, addedEntry].sort());
   }
 
   /** Also removes each node that becomes empty, children before parents. */
@@ -57,8 +63,8 @@ export class RecordIndex {
     }
     this.keyValueStore.remove(INDEX_KEY_PREFIX + path);
     this.cache.delete(path);
-    const separatorIndex = path.lastIndexOf('/');
-    if (separatorIndex > 0) this.removeEntry(path.slice(0, separatorIndex), path.slice(separatorIndex + 1));
+    const parent = findParent(path);
+    if (parent) this.removeEntry(parent.path, parent.entry);
   }
 
   /** Yields the path of each day below `path`. `datePrefix` is the part of the date that `path` ends with. */

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { createTestRuntime, restartRuntime, type TestRuntime } from '../../test/support/createTestRuntime';
 
 const drink = (id: string, at: string, ml = 100) => ({ id, at, ml, source: 'app' as const });
@@ -75,6 +77,29 @@ describe('writes', () => {
     runtime.ports.keyValueStore.remainingWriteCount = writeCount;
     expect(() => runtime.records.save('fluidEntry', drink('a', '2028-03-01T00:00:00.000Z'))).toThrow();
     expect(listIds(restartRuntime(runtime))).toEqual(['a', 'b', 'c']);
+  });
+});
+
+describe('cached reads', () => {
+  it('match a restarted store after any sequence of saves, moves and deletions', () => {
+    const operation = fc.record({
+      id: fc.constantFrom('a', 'b', 'c'),
+      day: fc.integer({ min: 1, max: 3 }),
+      isDelete: fc.boolean(),
+    });
+    fc.assert(
+      fc.property(fc.array(operation), (operations) => {
+        const runtime = createTestRuntime();
+        for (const { id, day, isDelete } of operations) {
+          if (isDelete) runtime.records.delete('fluidEntry', id);
+          else runtime.records.save('fluidEntry', drink(id, `2027-01-0${day}T12:00:00.000Z`));
+          expect(runtime.records.list('fluidEntry')).toEqual(
+            restartRuntime(runtime).records.list('fluidEntry'),
+          );
+        }
+      }),
+      { seed: 1 },
+    );
   });
 });
 

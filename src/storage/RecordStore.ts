@@ -7,6 +7,7 @@ import type { ChangeQueues, ConsumerName } from './ChangeQueues';
 import type { ChangeTracker } from './ChangeTracker';
 import { getCollection, type CollectionName, type RecordOf } from './collections';
 import { DeletionMarkers } from './DeletionMarkers';
+import { PartitionCache } from './PartitionCache';
 import { getPartition, SINGLE_PARTITION, sortRecords } from './partitions';
 import { RecordIndex } from './RecordIndex';
 import { RecordTable } from './RecordTable';
@@ -28,6 +29,7 @@ type IdentifiedDraft<Name extends CollectionName> = Draft<RecordOf<Name>> & { id
 export class RecordStore {
   private readonly table: RecordTable;
   private readonly index: RecordIndex;
+  private readonly partitionCache = new PartitionCache();
   private readonly deletionMarkers: DeletionMarkers;
 
   constructor(
@@ -113,17 +115,13 @@ export class RecordStore {
 
     const path = getGroup ? `${name}/${group}` : name;
     if (!getTime) {
-      yield* sortRecords(
-        name,
-        this.readPartition(name, getGroup ? path : `${path}/${SINGLE_PARTITION}`),
-        order,
-      );
+      yield* this.listPartition(name, getGroup ? path : `${path}/${SINGLE_PARTITION}`, order);
       return;
     }
 
     const dates = { firstDate: from, lastDate: to, isDescending: order === 'newestFirst' };
     for (const partition of this.index.iterateDatePartitions(path, dates)) {
-      for (const record of sortRecords(name, this.readPartition(name, partition), order)) {
+      for (const record of this.listPartition(name, partition, order)) {
         const time = getTime(record);
         if ((from === undefined || time >= from) && (to === undefined || time < to)) yield record;
       }
@@ -188,11 +186,13 @@ export class RecordStore {
    */
   replace<Name extends CollectionName>(name: Name, record: RecordOf<Name>, source?: ConsumerName): void {
     const reference = { name, id: record.id };
+    const partition = getPartition(name, record);
     this.changes.runBatch(() => {
-      this.index.addId(getPartition(name, record), record.id);
+      this.index.addEntry(partition, record.id);
       this.changeQueues.publish(reference, source);
       if (record.deletedAt !== null) this.changeQueues.get('tombstones').append(reference);
       this.table.write(name, record);
+      this.partitionCache.update(name, partition, record);
       this.changes.markChanged(name);
     });
   }
@@ -209,6 +209,7 @@ export class RecordStore {
   clearCache(): void {
     this.table.clearCache();
     this.index.clearCache();
+    this.partitionCache.clear();
   }
 
   private listIndexPaths(): string[] {
@@ -218,12 +219,21 @@ export class RecordStore {
     });
   }
 
+  private listPartition<Name extends CollectionName>(
+    name: Name,
+    partition: string,
+    order: RecordQuery['order'],
+  ): readonly RecordOf<Name>[] {
+    const records = this.partitionCache.get(name, partition, () => this.readPartition(name, partition));
+    return order === 'newestFirst' ? [...records].reverse() : records;
+  }
+
   /** Skips an id whose record is missing or has moved to another partition. */
   private readPartition<Name extends CollectionName>(name: Name, partition: string): RecordOf<Name>[] {
     const records: RecordOf<Name>[] = [];
     for (const id of this.index.listEntries(partition)) {
-      const record = this.get(name, id);
-      if (record && getPartition(name, record) === partition) records.push(record);
+      const record = this.table.read(name, id);
+      if (record?.deletedAt === null && getPartition(name, record) === partition) records.push(record);
     }
     return records;
   }

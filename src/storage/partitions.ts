@@ -7,8 +7,9 @@ export const SINGLE_PARTITION = 'all';
 export function getPartition<Name extends CollectionName>(name: Name, record: RecordOf<Name>): string {
   const { getGroup, getTime } = getCollection(name);
   const groupPath = getGroup ? `${name}/${getGroup(record)}` : name;
-  if (getTime) return `${groupPath}/${getTime(record).slice(0, 10).replaceAll('-', '/')}`;
-  return getGroup ? groupPath : `${name}/${SINGLE_PARTITION}`;
+  if (!getTime) return getGroup ? groupPath : `${name}/${SINGLE_PARTITION}`;
+  const time = getTime(record);
+  return `${groupPath}/${time.slice(0, 4)}/${time.slice(5, 7)}/${time.slice(8, 10)}`;
 }
 
 /** Sorts in place by `getTime`, then by `updatedAt`, then by id. */

@@ -1,10 +1,12 @@
 import type { FluidTotal } from '../domain/fluid/fluid';
-import type { WidgetEntry, WidgetTimeline } from '../domain/widgets/widget';
+import type { WidgetCard, WidgetEntry, WidgetTimeline } from '../domain/widgets/widget';
+import { groupBy } from '../lib/collections';
 import {
   listDates,
   toCalendarDate,
   toInstantRange,
   toLocalDate,
+  type CalendarDate,
   type DateRange,
   type Instant,
 } from '../lib/dates';
@@ -34,16 +36,24 @@ export interface WidgetFacts {
   appointments: readonly WidgetAppointment[];
 }
 
-function buildCards(facts: WidgetFacts, at: Instant): WidgetEntry['cards'] {
-  const { fluidToday, showsDetails } = facts;
-  const date = toCalendarDate(at);
-  const fluidTotal =
-    date === fluidToday.date ? fluidToday : { date, totalMl: 0, limitMl: fluidToday.limitMl };
+function buildFluidCardOn(facts: WidgetFacts, date: CalendarDate): WidgetCard {
+  const { fluidToday } = facts;
+  const total = date === fluidToday.date ? fluidToday : { date, totalMl: 0, limitMl: fluidToday.limitMl };
+  return buildFluidCard(total, facts.drinkMeasure, facts.fluidLogging);
+}
+
+/** The entries of one day share `fluidCard`, which is the costliest to format. */
+function buildCards(
+  facts: WidgetFacts,
+  at: Instant,
+  fluidCard = buildFluidCardOn(facts, toCalendarDate(at)),
+): WidgetEntry['cards'] {
+  const { showsDetails } = facts;
   const nextDoseTime = facts.doses.find(({ missedAt }) => missedAt > at)?.scheduledAt;
   const nextDoses = facts.doses.filter(({ scheduledAt }) => scheduledAt === nextDoseTime);
   const nextAppointment = facts.appointments.find(({ endAt }) => endAt > at);
   return {
-    FluidToday: buildFluidCard(fluidTotal, facts.drinkMeasure, facts.fluidLogging),
+    FluidToday: fluidCard,
     NextDose: buildDoseCard(nextDoses, at, showsDetails),
     NextAppointment: buildAppointmentCard(nextAppointment, at, showsDetails),
   };
@@ -78,7 +88,10 @@ export function buildWidgetTimeline(facts: WidgetFacts): WidgetTimeline {
   const laterTimes = [...changeTimes].filter((time) => time > now && time < end).sort();
   return [
     { at: now, cards: buildCards(facts, now) },
-    ...laterTimes.map((at) => ({ at, cards: buildCards(facts, at) })),
+    ...[...groupBy(laterTimes, toCalendarDate)].flatMap(([date, times]) => {
+      const fluidCard = buildFluidCardOn(facts, date);
+      return times.map((at) => ({ at, cards: buildCards(facts, at, fluidCard) }));
+    }),
     buildOpenAppEntry(facts, end, 'outdated'),
   ];
 }

@@ -22,19 +22,33 @@ export interface Entitlement {
   expiresAt?: Instant;
 }
 
+function getTrialEndMs(trialStartedAt: Instant): number {
+  return Date.parse(trialStartedAt) + TRIAL_DAY_COUNT * DAY_MS;
+}
+
 /**
  * `subscription.isSubscribed` decides, not `expiresAt`: the date is in the past during a billing grace
  * period and while the store is unreachable.
  */
+export function resolveEntitlementState(
+  trialStartedAt: Instant,
+  subscription: StoreSubscription,
+  now: Date,
+): Entitlement['state'] {
+  if (subscription.isSubscribed) return 'active';
+  return now.getTime() < getTrialEndMs(trialStartedAt) ? 'trial' : 'lapsed';
+}
+
 export function resolveEntitlement(
   trialStartedAt: Instant,
   subscription: StoreSubscription,
   now: Date,
 ): Entitlement {
-  const trialEnd = new Date(Date.parse(trialStartedAt) + TRIAL_DAY_COUNT * DAY_MS);
-  const dates = { trialEndsAt: trialEnd.toISOString(), expiresAt: subscription.expiresAt };
-  if (subscription.isSubscribed) return { state: 'active', ...dates };
-  return { state: now < trialEnd ? 'trial' : 'lapsed', ...dates };
+  return {
+    state: resolveEntitlementState(trialStartedAt, subscription, now),
+    trialEndsAt: new Date(getTrialEndMs(trialStartedAt)).toISOString(),
+    expiresAt: subscription.expiresAt,
+  };
 }
 
 export function countTrialDaysLeft({ trialEndsAt }: Entitlement, now: Date): number {
