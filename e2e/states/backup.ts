@@ -30,7 +30,11 @@ export const states: ScreenState[] = [
       await pressControl(page, 'More', 'tab');
       const path = await downloadExport(page);
       await pressControl(page, 'Close');
-      await pressControl(page, 'Undo');
+      await pressControl(page, 'Home', 'tab');
+      await pressControl(page, /open the fluid log/);
+      await pressControl(page, /PM, 100 mL/);
+      await pressControl(page, 'Delete');
+      await pressControl(page, 'More', 'tab');
       await chooseRestoreFile(page, { path });
     },
   },
