@@ -1,8 +1,6 @@
-import type { LinePoint } from '../components/charts/chart';
-import { getPraMeaning, PRA_DECIMAL_COUNT, type PraEntry } from '../domain/transplant/pra';
-import { t } from '.';
-import { toLocalDate } from '../lib/dates';
+import { getPraMeaning, PRA_DECIMAL_COUNT } from '../domain/transplant/pra';
 import { formatNumber } from '../lib/formatNumbers';
+import { t } from '.';
 
 /** "42%" or "99.95%". It shows every stored decimal, so it never rounds up to 100. */
 export function formatPraPercent(percent: number): string {
@@ -16,11 +14,4 @@ export function describePraMeaning(percent: number): string {
       ? t(`pra.meaning.${meaning.kind}`, { donorCount: formatNumber(meaning.donorCount) })
       : t(`pra.meaning.${meaning.kind}`);
   return `${sentence} ${t('pra.meaning.otherFactors')}`;
-}
-
-/** Converts `entries`, ordered newest first, to chart points, ordered oldest first. */
-export function toPraPoints(entries: readonly PraEntry[]): LinePoint[] {
-  return entries
-    .map(({ date, percent }) => ({ time: toLocalDate(date).getTime(), value: percent }))
-    .reverse();
 }

@@ -8,7 +8,8 @@ import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { PRA_PERCENT_BOUNDS, type PraEntry, type PraSummary } from '../../../domain/transplant/pra';
 import { formatDate } from '../../../lib/formatDates';
-import { describePraMeaning, formatPraPercent, toPraPoints } from '../../../i18n/formatPra';
+import { describePraMeaning, formatPraPercent } from '../../../i18n/formatPra';
+import { toPraPoints } from './toPraPoints';
 
 interface PraChartCardProps {
   /** Newest first. */

@@ -8,7 +8,8 @@ import { useQuery } from '../../../contexts/useQuery';
 import { summarizePra } from '../../../domain/transplant/pra';
 import { formatDate } from '../../../lib/formatDates';
 import { listPraEntries } from '../../../services/transplant/pra.service';
-import { formatPraPercent, toPraPoints } from '../../../i18n/formatPra';
+import { formatPraPercent } from '../../../i18n/formatPra';
+import { toPraPoints } from './toPraPoints';
 
 /** The half-width tile of the Transplant overview. */
 export function PraTile(): ReactElement {
