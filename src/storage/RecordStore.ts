@@ -232,8 +232,8 @@ export class RecordStore {
   private readPartition<Name extends CollectionName>(name: Name, partition: string): RecordOf<Name>[] {
     const records: RecordOf<Name>[] = [];
     for (const id of this.index.listEntries(partition)) {
-      const record = this.table.read(name, id);
-      if (record?.deletedAt === null && getPartition(name, record) === partition) records.push(record);
+      const record = this.get(name, id);
+      if (record && getPartition(name, record) === partition) records.push(record);
     }
     return records;
   }
