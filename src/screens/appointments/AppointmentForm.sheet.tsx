@@ -50,7 +50,7 @@ function AppointmentForm({ appointment, item }: AppointmentFormProps): ReactElem
     const contactAddress = getRecord(runtime, 'careContact', entered.contactId)?.address;
     const fields = { ...entered, location: entered.location ?? contactAddress };
     const message = rule ? t('appointments.scheduleSaved') : t('appointments.saved', { title: fields.title });
-    if (item) return runWrite({ write: () => bookChecklistItem(runtime, item.id, { id, fields }), message });
+    if (item) return runWrite({ write: () => bookChecklistItem(runtime, item, fields), message });
     return runWrite({
       write: () => saveAppointment(runtime, { id, fields, rule }),
       undo: undoAppointmentChange,

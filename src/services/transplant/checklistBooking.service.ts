@@ -22,14 +22,12 @@ export function findBookedItem(runtime: Runtime, appointmentId: string): Checkli
   return runtime.records.list('checklistItem').find((item) => item.appointmentId === appointmentId);
 }
 
-/** Saves the appointment before the link to it. Repeating the call with the same `id` adds no duplicate. */
-export function bookChecklistItem(
-  runtime: Runtime,
-  itemId: string,
-  appointment: { id: string; fields: AppointmentFields },
-): void {
-  saveAppointment(runtime, appointment);
-  const item = runtime.records.get('checklistItem', itemId);
-  if (item)
-    saveRecord(runtime, 'checklistItem', { ...item, bookedOn: undefined, appointmentId: appointment.id });
+/**
+ * Saves the appointment, then the link to it. The appointment's id is derived from the item's version, which the
+ * link changes, so a booking repeated after a failed link replaces the unlinked appointment.
+ */
+export function bookChecklistItem(runtime: Runtime, item: ChecklistItem, fields: AppointmentFields): void {
+  const appointmentId = `${item.id}@${Date.parse(item.updatedAt)}`;
+  saveAppointment(runtime, { id: appointmentId, fields });
+  saveRecord(runtime, 'checklistItem', { ...item, bookedOn: undefined, appointmentId });
 }
