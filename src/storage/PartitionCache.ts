@@ -20,20 +20,22 @@ export class PartitionCache {
     return records;
   }
 
+  remove(name: CollectionName, recordId: string): void {
+    const recordKey = `${name}/${recordId}`;
+    const partition = this.partitionsByRecordKey.get(recordKey);
+    if (partition === undefined) return;
+    const others = this.recordsByPartition.get(partition)?.filter(({ id }) => id !== recordId);
+    this.recordsByPartition.set(partition, others ?? []);
+    this.partitionsByRecordKey.delete(recordKey);
+  }
+
   /** Removes the previous version of `record` and, unless it is a tombstone, adds it to `partition`. */
   update<Name extends CollectionName>(name: Name, partition: string, record: RecordOf<Name>): void {
-    const recordKey = `${name}/${record.id}`;
-    const previousPartition = this.partitionsByRecordKey.get(recordKey);
-    if (previousPartition !== undefined) {
-      const others = this.recordsByPartition.get(previousPartition)?.filter(({ id }) => id !== record.id);
-      this.recordsByPartition.set(previousPartition, others ?? []);
-      this.partitionsByRecordKey.delete(recordKey);
-    }
-
+    this.remove(name, record.id);
     const cached = this.recordsByPartition.get(partition) as RecordOf<Name>[] | undefined;
     if (!cached || record.deletedAt !== null) return;
     this.recordsByPartition.set(partition, sortRecords(name, [...cached, record], 'oldestFirst'));
-    this.partitionsByRecordKey.set(recordKey, partition);
+    this.partitionsByRecordKey.set(`${name}/${record.id}`, partition);
   }
 
   clear(): void {

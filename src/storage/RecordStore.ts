@@ -202,8 +202,15 @@ export class RecordStore {
     const tombstone = this.getVersion(name, id);
     if (!tombstone?.deletedAt) return;
     this.deletionMarkers.write(name, tombstone);
-    this.table.remove(name, id);
-    this.index.removeEntry(getPartition(name, tombstone), id);
+    this.discard(name, tombstone);
+  }
+
+  /** Removes `record` from this device only. It writes no tombstone or marker, so a merge can store it again. */
+  discard<Name extends CollectionName>(name: Name, record: RecordOf<Name>): void {
+    this.table.remove(name, record.id);
+    this.partitionCache.remove(name, record.id);
+    this.index.removeEntry(getPartition(name, record), record.id);
+    this.changes.markChanged(name);
   }
 
   clearCache(): void {

@@ -6,6 +6,7 @@ import { connectDevice, joinDevice, syncInOrder } from '../../../test/support/sy
 import { createDoseId } from '../../domain/medications/dose';
 import { deleteRecord, undeleteRecord } from '../records.service';
 import { purgeTombstones } from '../storage.service';
+import { disconnectSync } from '../sync/connection.service';
 import { purgeDeletedHistory } from './deletedHistory.service';
 import { updateMedication } from './editMedication.service';
 import { logDoses } from './logDose.service';
@@ -78,6 +79,22 @@ describe('purgeDeletedHistory', () => {
     await syncInOrder(runtime);
     const tablet = await joinDevice(runtime.ports.remoteStorage.files);
     expect(tablet.records.list('doseEvent')).toEqual([]);
+  });
+
+  it('keeps the history that another device still uses when it runs with sync off', async () => {
+    const { runtime, medId, setTime } = createHistory();
+    await connectDevice(runtime);
+    await syncInOrder(runtime);
+    const tablet = await joinDevice(runtime.ports.remoteStorage.files, { now: `${DAY_29}T12:00:00Z` });
+    await disconnectSync(runtime);
+    deleteRecord(runtime, 'medication', medId);
+    tablet.records.save('medication', { ...tablet.records.get('medication', medId)!, note: 'With food' });
+
+    setTime('07:00', DAY_31);
+    await purgeDeletedHistory(runtime);
+    await connectDevice(runtime);
+    await syncInOrder(tablet, runtime, tablet);
+    expect([runtime, tablet].map(({ records }) => records.list('doseEvent').length)).toEqual([2, 2]);
   });
 
   it('finishes after a restart when any write fails', async () => {

@@ -1,6 +1,7 @@
 import type { StoredRecord } from '../../domain/record';
 import type { Instant } from '../../lib/dates';
 import { yieldToEventLoop } from '../../lib/slices';
+import type { RecordOf } from '../../storage/collections';
 import type { Reconciler } from '../reconcile/reconciler';
 import type { Runtime } from '../runtime';
 import { getTombstoneCutoff } from '../storage.service';
@@ -9,6 +10,8 @@ import { getSyncLagMs } from '../sync/syncState';
 /** Both are grouped by `medId`. */
 const HISTORY_COLLECTIONS = ['doseEvent', 'archivedRegimen'] as const;
 const PURGE_BATCH_SIZE = 100;
+
+type HistoryCollection = (typeof HISTORY_COLLECTIONS)[number];
 
 /** Returns `undefined` for a medication that exists, and for one that sync has not delivered yet. */
 function getDeletionTime({ records }: Runtime, medId: string): Instant | undefined {
@@ -28,6 +31,23 @@ function hasDeletionExpired(runtime: Runtime, medId: string): boolean {
 }
 
 /**
+ * With sync off, another device can have restored the medication unnoticed. A deletion marker would then erase
+ * that device's history when sync is turned on, so none is written.
+ */
+function removeHistoryRecord(
+  { records, changeQueues }: Runtime,
+  name: HistoryCollection,
+  record: RecordOf<HistoryCollection>,
+): void {
+  if (changeQueues.isEnabled('sync')) {
+    records.delete(name, record.id);
+    records.purge(name, record.id);
+  } else {
+    records.discard(name, record);
+  }
+}
+
+/**
  * Deleting a medication writes only its tombstone, so that Undo or a later edit on another device restores the
  * whole history. This removes the history when that tombstone expires.
  */
@@ -38,12 +58,7 @@ export async function purgeDeletedHistory(runtime: Runtime): Promise<void> {
       while (hasDeletionExpired(runtime, medId)) {
         const batch = records.list(name, { group: medId, limit: PURGE_BATCH_SIZE });
         if (batch.length === 0) break;
-        changes.runBatch(() => {
-          for (const { id } of batch) {
-            records.delete(name, id);
-            records.purge(name, id);
-          }
-        });
+        changes.runBatch(() => batch.forEach((record) => removeHistoryRecord(runtime, name, record)));
         await yieldToEventLoop();
       }
     }
