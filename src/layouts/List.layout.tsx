@@ -7,6 +7,7 @@ import { LapsedBanner } from '../components/LapsedBanner';
 import { RowSeparator } from '../components/RowGroup';
 import { SectionHeader } from '../components/SectionHeader';
 import { Header, type HeaderProps } from './Header';
+import { PageLayout } from './Page.layout';
 
 export interface ListSection<Item> {
   key: string;
@@ -26,6 +27,8 @@ interface ListLayoutProps<Item> extends HeaderProps {
   top?: ReactNode;
   /** Content below the last section. */
   bottom?: ReactNode;
+  /** Replaces all content below the header while no section has an item. */
+  emptyState?: ReactNode;
   /** Loads the next page. See `usePageLimit`. */
   onEndReached?(): void;
 }
@@ -51,10 +54,14 @@ export function ListLayout<Item extends { id: string }>({
   renderRow,
   top,
   bottom,
+  emptyState,
   onEndReached,
   ...headerProps
 }: ListLayoutProps<Item>): ReactElement {
   const cells = useMemo(() => flattenSections(sections), [sections]);
+  if (emptyState && sections.every(({ items }) => items.length === 0)) {
+    return <PageLayout {...headerProps}>{emptyState}</PageLayout>;
+  }
 
   function renderCell(cell: Cell<Item>): ReactElement {
     if (cell.type === 'header') {

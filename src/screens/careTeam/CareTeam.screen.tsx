@@ -8,7 +8,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { useNavigator } from '../../contexts/navigator';
 import { useQuery } from '../../contexts/useQuery';
 import { ListLayout } from '../../layouts/List.layout';
-import { PageLayout } from '../../layouts/Page.layout';
 import { TwoPaneLayout } from '../../layouts/TwoPane.layout';
 import { useDetailSelection } from '../../layouts/useDetailSelection';
 import { groupBy } from '../../lib/collections';
@@ -31,22 +30,6 @@ export function CareTeamScreen(): ReactElement {
     label: t('careTeam.add'),
     onPress: () => navigator.open('CareContactForm'),
   };
-  const headerProps = { title: t('careTeam.title'), action: <IconButton variant="solid" {...addProps} /> };
-
-  if (contacts.length === 0) {
-    return (
-      <PageLayout {...headerProps}>
-        <EmptyState
-          icon={Users}
-          tone="accent"
-          title={t('careTeam.emptyTitle')}
-          message={t('careTeam.emptyMessage')}
-        >
-          <Button {...addProps} />
-        </EmptyState>
-      </PageLayout>
-    );
-  }
 
   const sections = [...groupBy(contacts, ({ role }) => role)].map(([role, items]) => ({
     key: role,
@@ -57,8 +40,20 @@ export function CareTeamScreen(): ReactElement {
   return (
     <TwoPaneLayout detail={selectedId && <CareContactScreen key={selectedId} contactId={selectedId} />}>
       <ListLayout
-        {...headerProps}
-        subtitle={t('careTeam.contactCount', { count: contacts.length })}
+        title={t('careTeam.title')}
+        subtitle={contacts.length > 0 ? t('careTeam.contactCount', { count: contacts.length }) : undefined}
+        action={<IconButton variant="solid" {...addProps} />}
+        emptyState={
+          <EmptyState
+            icon={Users}
+            tone="accent"
+            title={t('careTeam.emptyTitle')}
+            message={t('careTeam.emptyMessage')}
+          >
+            <Button {...addProps} />
+          </EmptyState>
+        }
+
         sections={sections}
         renderRow={(contact) => (
           <ContactRow

@@ -11,7 +11,6 @@ import { useQuery, useToday } from '../../contexts/useQuery';
 import { formatDay } from '../../i18n/format';
 import { formatRecorded, formatUf } from '../../i18n/formatDialysis';
 import { ListLayout } from '../../layouts/List.layout';
-import { PageLayout } from '../../layouts/Page.layout';
 import { TwoPaneLayout } from '../../layouts/TwoPane.layout';
 import { useDetailSelection } from '../../layouts/useDetailSelection';
 import { usePageLimit } from '../../layouts/usePageLimit';
@@ -41,38 +40,6 @@ export function DialysisScreen(): ReactElement {
     label: t('dialysis.log'),
     onPress: () => navigator.open('DialysisForm'),
   };
-  const headerProps = {
-    isTabRoot: true,
-    title: t('dialysis.title'),
-    subtitle: t(`common.modality.${modality}`),
-    action: (
-      <>
-        <IconButton
-          icon={Bell}
-          label={t('dialysis.list.reminders')}
-          onPress={() => navigator.open('DialysisReminders')}
-        />
-        <IconButton variant="solid" {...logProps} />
-      </>
-    ),
-  };
-
-  if (days.length === 0) {
-    return (
-      <PageLayout {...headerProps}>
-        <EmptyState
-          icon={RefreshCw}
-          tone="dialysis"
-          title={t('dialysis.list.emptyTitle')}
-          message={t(
-            modality === 'none' ? 'dialysis.list.emptyMessageNoDialysis' : 'dialysis.list.emptyMessage',
-          )}
-        >
-          <Button {...logProps} />
-        </EmptyState>
-      </PageLayout>
-    );
-  }
 
   const sections = days.map(({ date, sessions, ufMl }) => ({
     key: date,
@@ -84,7 +51,31 @@ export function DialysisScreen(): ReactElement {
   return (
     <TwoPaneLayout detail={selectedId && <DialysisSessionScreen sessionId={selectedId} />}>
       <ListLayout
-        {...headerProps}
+        isTabRoot
+        title={t('dialysis.title')}
+        subtitle={t(`common.modality.${modality}`)}
+        action={
+          <>
+            <IconButton
+              icon={Bell}
+              label={t('dialysis.list.reminders')}
+              onPress={() => navigator.open('DialysisReminders')}
+            />
+            <IconButton variant="solid" {...logProps} />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon={RefreshCw}
+            tone="dialysis"
+            title={t('dialysis.list.emptyTitle')}
+            message={t(
+              modality === 'none' ? 'dialysis.list.emptyMessageNoDialysis' : 'dialysis.list.emptyMessage',
+            )}
+          >
+            <Button {...logProps} />
+          </EmptyState>
+        }
         top={<UfTrendCard />}
         sections={sections}
         renderRow={(session) => (

@@ -9,7 +9,6 @@ import { useNavigator } from '../../contexts/navigator';
 import { useMeasures, useQuery, useToday } from '../../contexts/useQuery';
 import { formatDay, formatMeasure, formatMeasureValue } from '../../i18n/format';
 import { ListLayout } from '../../layouts/List.layout';
-import { PageLayout } from '../../layouts/Page.layout';
 import { usePageLimit } from '../../layouts/usePageLimit';
 import { listRecentFluidDays } from '../../services/fluid.service';
 import { getFluidLimitOn } from '../../services/profile.service';
@@ -28,31 +27,6 @@ export function FluidLogScreen(): ReactElement {
   const currentLimitMl = useQuery(getFluidLimitOn, today);
 
   const openForm = (): void => navigator.open('FluidEntry');
-  const headerProps = {
-    title: t('fluid.log.title'),
-    subtitle:
-      currentLimitMl === undefined
-        ? t('fluid.log.noLimit')
-        : t('fluid.log.limit', { limit: formatMeasure(currentLimitMl, drink) }),
-    action: (
-      <IconButton variant="solid" icon={Plus} requiresWrite label={t('fluid.log.add')} onPress={openForm} />
-    ),
-  };
-
-  if (days.length === 0) {
-    return (
-      <PageLayout {...headerProps}>
-        <EmptyState
-          icon={Droplet}
-          tone="accent"
-          title={t('fluid.log.emptyTitle')}
-          message={t('fluid.log.emptyMessage')}
-        >
-          <Button icon={Plus} requiresWrite label={t('fluid.log.add')} onPress={openForm} />
-        </EmptyState>
-      </PageLayout>
-    );
-  }
 
   const sections = days.map(({ date, entries, totalMl, limitMl }) => ({
     key: date,
@@ -69,7 +43,25 @@ export function FluidLogScreen(): ReactElement {
 
   return (
     <ListLayout
-      {...headerProps}
+      title={t('fluid.log.title')}
+      subtitle={
+        currentLimitMl === undefined
+          ? t('fluid.log.noLimit')
+          : t('fluid.log.limit', { limit: formatMeasure(currentLimitMl, drink) })
+      }
+      action={
+        <IconButton variant="solid" icon={Plus} requiresWrite label={t('fluid.log.add')} onPress={openForm} />
+      }
+      emptyState={
+        <EmptyState
+          icon={Droplet}
+          tone="accent"
+          title={t('fluid.log.emptyTitle')}
+          message={t('fluid.log.emptyMessage')}
+        >
+          <Button icon={Plus} requiresWrite label={t('fluid.log.add')} onPress={openForm} />
+        </EmptyState>
+      }
       top={<FluidTrendCard />}
       sections={sections}
       renderRow={(entry) => <FluidEntryRow entry={entry} />}

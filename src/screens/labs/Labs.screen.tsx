@@ -11,7 +11,6 @@ import { useQuery, useToday } from '../../contexts/useQuery';
 import { getLabCategory } from '../../domain/labs/catalog';
 import { LAB_CATEGORIES } from '../../domain/labs/catalog/catalogTest';
 import { ListLayout } from '../../layouts/List.layout';
-import { PageLayout } from '../../layouts/Page.layout';
 import { TwoPaneLayout } from '../../layouts/TwoPane.layout';
 import { useDetailSelection } from '../../layouts/useDetailSelection';
 import { formatShortDate } from '../../lib/formatDates';
@@ -48,29 +47,6 @@ export function LabsScreen(): ReactElement {
     label: t('labs.add'),
     onPress: () => navigator.open('LabDraw'),
   };
-  const headerProps = {
-    isTabRoot: true,
-    title: t('labs.title'),
-    subtitle: lastDrawnAt
-      ? t('labs.lastDraw', { date: formatShortDate(lastDrawnAt, today) })
-      : t('labs.subtitle'),
-    action: <IconButton variant="solid" {...addProps} />,
-  };
-
-  if (tests.length === 0) {
-    return (
-      <PageLayout {...headerProps}>
-        <EmptyState
-          icon={FlaskConical}
-          tone="labs"
-          title={t('labs.emptyTitle')}
-          message={t('labs.emptyMessage')}
-        >
-          <Button {...addProps} />
-        </EmptyState>
-      </PageLayout>
-    );
-  }
 
   const sections = LAB_CATEGORIES.map((category) => ({
     key: category,
@@ -81,7 +57,24 @@ export function LabsScreen(): ReactElement {
   return (
     <TwoPaneLayout detail={selectedId && <LabDetailScreen key={selectedId} testId={selectedId} />}>
       <ListLayout
-        {...headerProps}
+        isTabRoot
+        title={t('labs.title')}
+        subtitle={
+          lastDrawnAt ? t('labs.lastDraw', { date: formatShortDate(lastDrawnAt, today) }) : t('labs.subtitle')
+        }
+        action={<IconButton variant="solid" {...addProps} />}
+        emptyState={
+          tests.length === 0 && (
+            <EmptyState
+              icon={FlaskConical}
+              tone="labs"
+              title={t('labs.emptyTitle')}
+              message={t('labs.emptyMessage')}
+            >
+              <Button {...addProps} />
+            </EmptyState>
+          )
+        }
         top={
           <>
             {urgentResult && <PotassiumPrompt result={urgentResult} />}

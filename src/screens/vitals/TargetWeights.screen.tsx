@@ -14,7 +14,6 @@ import { useDeleteRecord } from '../../contexts/useWrite';
 import type { TargetWeight } from '../../domain/vitals/targetWeight';
 import { formatMeasure } from '../../i18n/format';
 import { ListLayout } from '../../layouts/List.layout';
-import { PageLayout } from '../../layouts/Page.layout';
 import { usePageLimit } from '../../layouts/usePageLimit';
 import { formatDate } from '../../lib/formatDates';
 import { listTargetWeights } from '../../services/vitals/trends.service';
@@ -54,15 +53,13 @@ export function TargetWeightsScreen(): ReactElement {
     label: t('vitals.target.set'),
     onPress: () => navigator.open('TargetWeightForm'),
   };
-  const headerProps = {
-    title: t('vitals.target.title'),
-    subtitle: t('vitals.target.subtitle'),
-    action: <IconButton variant="solid" {...addProps} />,
-  };
 
-  if (targets.length === 0) {
-    return (
-      <PageLayout {...headerProps}>
+  return (
+    <ListLayout
+      title={t('vitals.target.title')}
+      subtitle={t('vitals.target.subtitle')}
+      action={<IconButton variant="solid" {...addProps} />}
+      emptyState={
         <EmptyState
           icon={Target}
           tone="accent"
@@ -71,12 +68,7 @@ export function TargetWeightsScreen(): ReactElement {
         >
           <Button {...addProps} />
         </EmptyState>
-      </PageLayout>
-    );
-  }
-  return (
-    <ListLayout
-      {...headerProps}
+      }
       sections={[{ key: 'targets', items: targets }]}
       renderRow={(target) => <TargetRow target={target} isCurrent={target === targets[0]} />}
       onEndReached={targets.length === limit ? loadNextPage : undefined}

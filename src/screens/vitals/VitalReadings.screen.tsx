@@ -5,7 +5,6 @@ import { useIsTablet } from '../../components/theme';
 import { useQuery, useToday } from '../../contexts/useQuery';
 import { formatDay } from '../../i18n/format';
 import { ListLayout } from '../../layouts/List.layout';
-import { PageLayout } from '../../layouts/Page.layout';
 import { usePageLimit } from '../../layouts/usePageLimit';
 import { groupBy } from '../../lib/collections';
 import { toCalendarDate } from '../../lib/dates';
@@ -21,20 +20,6 @@ export function VitalReadingsScreen(): ReactElement {
   const isTablet = useIsTablet();
   const { limit, loadNextPage } = usePageLimit(READINGS_PER_PAGE);
   const readings = useQuery(listReadings, limit);
-  const headerProps = {
-    title: t('vitals.readings.title'),
-    subtitle: t('vitals.readings.subtitle'),
-    // A tablet shows this list beside the trends, which have the same button.
-    action: isTablet ? undefined : <LogVitalsButton isIconOnly />,
-  };
-
-  if (readings.length === 0) {
-    return (
-      <PageLayout {...headerProps}>
-        <VitalsEmptyState />
-      </PageLayout>
-    );
-  }
 
   const sections = [...groupBy(readings, ({ takenAt }) => toCalendarDate(takenAt))].map(([date, items]) => ({
     key: date,
@@ -43,7 +28,11 @@ export function VitalReadingsScreen(): ReactElement {
   }));
   return (
     <ListLayout
-      {...headerProps}
+      title={t('vitals.readings.title')}
+      subtitle={t('vitals.readings.subtitle')}
+      // A tablet shows this list beside the trends, which have the same button.
+      action={isTablet ? undefined : <LogVitalsButton isIconOnly />}
+      emptyState={<VitalsEmptyState />}
       sections={sections}
       renderRow={(reading) => <ReadingRow reading={reading} />}
       onEndReached={readings.length === limit ? loadNextPage : undefined}

@@ -11,7 +11,6 @@ import { useNavigator } from '../../../contexts/navigator';
 import { useQuery } from '../../../contexts/useQuery';
 import { summarizeChecklist } from '../../../domain/transplant/checklist';
 import { ListLayout } from '../../../layouts/List.layout';
-import { PageLayout } from '../../../layouts/Page.layout';
 import { TwoPaneLayout } from '../../../layouts/TwoPane.layout';
 import { useDetailSelection } from '../../../layouts/useDetailSelection';
 import { listChecklistEntries } from '../../../services/transplant/checklist.service';
@@ -35,34 +34,34 @@ export function ChecklistScreen(): ReactElement {
   );
 
   const openForm = (): void => navigator.open('ChecklistItemForm');
-  const headerProps = {
-    title: t('checklist.title'),
-    subtitle: t('checklist.subtitle'),
-    action: (
-      <IconButton variant="solid" icon={Plus} requiresWrite label={t('checklist.add')} onPress={openForm} />
-    ),
-  };
-
-  if (entries.length === 0) {
-    return (
-      <PageLayout {...headerProps}>
-        <EmptyState
-          icon={ListChecks}
-          tone="success"
-          title={t('checklist.empty.title')}
-          message={t('checklist.empty.message')}
-        >
-          <Button requiresWrite label={t('checklist.empty.useStandard')} onPress={addStandardItems} />
-          <Button variant="plain" requiresWrite label={t('checklist.empty.addOwn')} onPress={openForm} />
-        </EmptyState>
-      </PageLayout>
-    );
-  }
 
   return (
     <TwoPaneLayout detail={selectedId && <ChecklistItemScreen key={selectedId} itemId={selectedId} />}>
       <ListLayout
-        {...headerProps}
+        title={t('checklist.title')}
+        subtitle={t('checklist.subtitle')}
+        action={
+          <IconButton
+            variant="solid"
+            icon={Plus}
+            requiresWrite
+            label={t('checklist.add')}
+            onPress={openForm}
+          />
+        }
+        emptyState={
+          entries.length === 0 && (
+            <EmptyState
+              icon={ListChecks}
+              tone="success"
+              title={t('checklist.empty.title')}
+              message={t('checklist.empty.message')}
+            >
+              <Button requiresWrite label={t('checklist.empty.useStandard')} onPress={addStandardItems} />
+              <Button variant="plain" requiresWrite label={t('checklist.empty.addOwn')} onPress={openForm} />
+            </EmptyState>
+          )
+        }
         top={
           <>
             <ChecklistProgressCard summary={summarizeChecklist(entries)} />

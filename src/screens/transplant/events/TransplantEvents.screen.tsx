@@ -8,7 +8,6 @@ import { EmptyState } from '../../../components/EmptyState';
 import { useNavigator } from '../../../contexts/navigator';
 import { useQuery } from '../../../contexts/useQuery';
 import { ListLayout } from '../../../layouts/List.layout';
-import { PageLayout } from '../../../layouts/Page.layout';
 import { usePageLimit } from '../../../layouts/usePageLimit';
 import {
   EVENTS_PER_PAGE,
@@ -32,35 +31,29 @@ export function TransplantEventsScreen(): ReactElement {
     label: t('careTeam.events.add'),
     onPress: () => navigator.open('TransplantEvent'),
   };
-  const headerProps = {
-    title: t('careTeam.events.title'),
-    subtitle: t('careTeam.events.subtitle'),
-    action: <IconButton variant="solid" {...addProps} />,
-  };
   const sections = [
     { key: 'unreported', title: t('careTeam.events.unreported'), items: unreportedEvents },
     { key: 'reported', title: t('careTeam.events.reported'), items: reportedEvents },
   ].filter(({ items }) => items.length > 0);
 
-  if (sections.length === 0) {
-    return (
-      <PageLayout {...headerProps}>
-        <CoordinatorCard />
-        <EmptyState
-          icon={MessageCircle}
-          tone="success"
-          title={t('careTeam.events.emptyTitle')}
-          message={t('careTeam.events.emptyMessage')}
-        >
-          <Button {...addProps} />
-        </EmptyState>
-      </PageLayout>
-    );
-  }
-
   return (
     <ListLayout
-      {...headerProps}
+      title={t('careTeam.events.title')}
+      subtitle={t('careTeam.events.subtitle')}
+      action={<IconButton variant="solid" {...addProps} />}
+      emptyState={
+        <>
+          <CoordinatorCard />
+          <EmptyState
+            icon={MessageCircle}
+            tone="success"
+            title={t('careTeam.events.emptyTitle')}
+            message={t('careTeam.events.emptyMessage')}
+          >
+            <Button {...addProps} />
+          </EmptyState>
+        </>
+      }
       top={
         <>
           <CoordinatorCard />

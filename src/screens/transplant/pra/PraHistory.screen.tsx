@@ -13,7 +13,6 @@ import { useQuery } from '../../../contexts/useQuery';
 import { useDeleteRecord } from '../../../contexts/useWrite';
 import { summarizePra, type PraEntry } from '../../../domain/transplant/pra';
 import { ListLayout } from '../../../layouts/List.layout';
-import { PageLayout } from '../../../layouts/Page.layout';
 import { formatDate } from '../../../lib/formatDates';
 import { listPraEntries } from '../../../services/transplant/pra.service';
 import { formatPraPercent } from '../../../i18n/formatPra';
@@ -50,34 +49,33 @@ export function PraHistoryScreen(): ReactElement {
     label: t('pra.add'),
     onPress: () => navigator.open('PraEntry'),
   };
-  const headerProps = {
-    title: t('pra.title'),
-    subtitle: t('pra.subtitle'),
-    action: <IconButton variant="solid" {...addProps} />,
-  };
   const sampleCard = (
     <RowGroup>
       <SampleRow />
     </RowGroup>
   );
 
-  if (!summary) {
-    return (
-      <PageLayout {...headerProps}>
-        <EmptyState icon={ChartLine} tone="labs" title={t('pra.emptyTitle')} message={t('pra.emptyMessage')}>
-          <Button {...addProps} />
-        </EmptyState>
-        {sampleCard}
-      </PageLayout>
-    );
-  }
-
   return (
     <ListLayout
-      {...headerProps}
+      title={t('pra.title')}
+      subtitle={t('pra.subtitle')}
+      action={<IconButton variant="solid" {...addProps} />}
+      emptyState={
+        <>
+          <EmptyState
+            icon={ChartLine}
+            tone="labs"
+            title={t('pra.emptyTitle')}
+            message={t('pra.emptyMessage')}
+          >
+            <Button {...addProps} />
+          </EmptyState>
+          {sampleCard}
+        </>
+      }
       top={
         <>
-          <PraChartCard entries={entries} summary={summary} />
+          {summary && <PraChartCard entries={entries} summary={summary} />}
           {sampleCard}
         </>
       }

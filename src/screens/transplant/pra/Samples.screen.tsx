@@ -16,7 +16,6 @@ import { useQuery } from '../../../contexts/useQuery';
 import { useDeleteRecord } from '../../../contexts/useWrite';
 import type { AntibodySample } from '../../../domain/transplant/sample';
 import { ListLayout } from '../../../layouts/List.layout';
-import { PageLayout } from '../../../layouts/Page.layout';
 import { usePageLimit } from '../../../layouts/usePageLimit';
 import { formatDate } from '../../../lib/formatDates';
 import {
@@ -68,19 +67,6 @@ export function SamplesScreen(): ReactElement {
   const samples = useQuery(listSamples, limit);
   const status = useQuery(getSampleStatus);
 
-  const headerProps = {
-    title: t('pra.sample.page.title'),
-    subtitle: t('pra.sample.page.subtitle'),
-    action: (
-      <IconButton
-        variant="solid"
-        icon={Plus}
-        requiresWrite
-        label={t('pra.sample.page.add')}
-        onPress={() => navigator.open('Sample')}
-      />
-    ),
-  };
   const statusCards = (
     <>
       {status.next && <NotificationBanner />}
@@ -94,32 +80,39 @@ export function SamplesScreen(): ReactElement {
     </>
   );
 
-  if (samples.length === 0) {
-    return (
-      <PageLayout {...headerProps}>
-        {statusCards}
-        <EmptyState
-          icon={TestTube}
-          tone="labs"
-          title={t('pra.sample.page.emptyTitle')}
-          message={t('pra.sample.page.emptyMessage')}
-        >
-          {!status.next && !status.isStopped && (
-            <Button
-              icon={Bell}
-              requiresWrite
-              label={t('pra.sample.setReminder')}
-              onPress={() => navigator.open('SampleSchedule')}
-            />
-          )}
-        </EmptyState>
-      </PageLayout>
-    );
-  }
-
   return (
     <ListLayout
-      {...headerProps}
+      title={t('pra.sample.page.title')}
+      subtitle={t('pra.sample.page.subtitle')}
+      action={
+        <IconButton
+          variant="solid"
+          icon={Plus}
+          requiresWrite
+          label={t('pra.sample.page.add')}
+          onPress={() => navigator.open('Sample')}
+        />
+      }
+      emptyState={
+        <>
+          {statusCards}
+          <EmptyState
+            icon={TestTube}
+            tone="labs"
+            title={t('pra.sample.page.emptyTitle')}
+            message={t('pra.sample.page.emptyMessage')}
+          >
+            {!status.next && !status.isStopped && (
+              <Button
+                icon={Bell}
+                requiresWrite
+                label={t('pra.sample.setReminder')}
+                onPress={() => navigator.open('SampleSchedule')}
+              />
+            )}
+          </EmptyState>
+        </>
+      }
       top={statusCards}
       sections={[{ key: 'sent', title: t('pra.sample.page.datesSent'), items: samples }]}
       renderRow={(sample) => <SentDateRow sample={sample} />}
