@@ -4,8 +4,8 @@ import { Dimensions, TextInput } from 'react-native';
 const TEXT_SIZES = [
   { name: 'sm', size: 14, maxScale: 2 },
   { name: 'base', size: 16, maxScale: 2 },
-  { name: 'lg', size: 20, maxScale: 1.25 },
-  { name: 'xl', size: 20, maxScale: 1.5 },
+  { name: 'lg', size: 20, maxScale: 1.15 },
+  { name: 'xl', size: 20, maxScale: 1.6 },
   { name: '2xl', size: 22, maxScale: 1.5 },
   { name: '3xl', size: 28, maxScale: 1.25 },
   { name: '4xl', size: 40, maxScale: 1.25 },
@@ -14,6 +14,7 @@ const TEXT_SIZES = [
 const PREVIEW_CSS = `
   body { -webkit-font-smoothing: antialiased; }
   input:focus, textarea:focus { outline: none; }
+  textarea { resize: none; }
   [aria-checked=false] .switch__thumb { left: 2px !important; right: auto !important; }
   [aria-checked=true] .switch__thumb { left: auto !important; right: 2px !important; }
   /* A browser scrolls a hidden overflow to the focused field while the sheet is still rising. */

@@ -5,7 +5,7 @@ import { getCurrentRouteName, renderVisit, type Visit } from '../support/navigat
 import { pressControl, typeText } from '../support/renderApp';
 
 const OUT_OF_RANGE_TEXT = '999999999';
-const RANGE_MESSAGE = /must be between (?<min>[-−]?[\d,.]*\d) and (?<max>[\d,.]*\d)/;
+const RANGE_MESSAGE = /must be between\s(?<min>[-−]?[\d,.]*\d)\sand\s(?<max>[\d,.]*\d)/;
 const EXCHANGE_LABELS = ['Fill volume', 'Drain volume'];
 
 type Bound = 'min' | 'max';
