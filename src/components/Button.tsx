@@ -4,9 +4,17 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
 import { useWriteLock } from '../contexts/useWriteLock';
-import { Icon } from './Icon';
+import { Icon, InlineIcon } from './Icon';
 import { Text } from './Text';
-import { FILL_CLASSES, TINT_CLASSES, useColor, type IconComponent, type TextTone, type Tone } from './theme';
+import {
+  FILL_CLASSES,
+  TINT_CLASSES,
+  useColor,
+  useIsStacked,
+  type IconComponent,
+  type TextTone,
+  type Tone,
+} from './theme';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'solid' | 'tinted' | 'neutral' | 'plain';
@@ -61,7 +69,9 @@ export function Button({
   const { isLocked } = useWriteLock(requiresWrite);
   const colors = getColors(variant, tone, isLocked);
   const spinnerColor = useColor(colors.text);
-  const shownIcon = isLocked ? Lock : icon;
+  // Large text needs the width of a decorative icon.
+  const decorativeIcon = useIsStacked() ? undefined : icon;
+  const shownIcon = isLocked ? Lock : decorativeIcon;
   return (
     <Touchable
       label={accessibleName}
@@ -78,7 +88,7 @@ export function Button({
       )}
     >
       {isBusy && <Spinner size="sm" color={spinnerColor} aria-hidden />}
-      {!isBusy && shownIcon && <Icon icon={shownIcon} tone={colors.text} size={isLocked ? 15 : 18} />}
+      {!isBusy && shownIcon && <InlineIcon icon={shownIcon} tone={colors.text} size={isLocked ? 15 : 18} />}
       <Text
         variant={size === 'small' ? 'caption' : 'label'}
         tone={colors.text}

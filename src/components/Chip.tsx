@@ -2,6 +2,7 @@ import { cn } from 'heroui-native/utils';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Text } from './Text';
+import { useIsNarrow, useIsStacked } from './theme';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
@@ -24,6 +25,8 @@ export function Chip({
   adornment,
   className,
 }: ChipProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  const isStacked = useIsStacked();
   return (
     <Touchable
       role={role}
@@ -31,7 +34,8 @@ export function Chip({
       aria-checked={isSelected}
       onPress={onPress}
       className={cn(
-        'min-h-12 max-w-full min-w-11 grow items-center justify-center gap-1 rounded-2xl border-2 px-2 py-1.5',
+        'min-h-12 max-w-full min-w-11 grow items-center justify-center gap-1 rounded-2xl border-2 py-1.5',
+        isNarrow && !isStacked ? 'px-0.5' : 'px-2',
         isSelected ? 'border-accent bg-accent/12' : 'border-transparent bg-inset',
         className,
       )}

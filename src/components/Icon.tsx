@@ -1,6 +1,6 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { TINT_CLASSES, useColor, type ColorToken, type IconComponent, type Tone } from './theme';
 
@@ -24,6 +24,14 @@ export function Icon({
       <Glyph color={color} size={size} strokeWidth={strokeWidth} />
     </View>
   );
+}
+
+const MAX_INLINE_ICON_SCALE = 1.5;
+
+/** An icon within a line of text. It grows with the text. */
+export function InlineIcon({ size, ...props }: IconProps & { size: number }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return <Icon {...props} size={size * Math.min(fontScale, MAX_INLINE_ICON_SCALE)} />;
 }
 
 export function IconTile({ icon, tone }: { icon: IconComponent; tone: Tone }): ReactElement {

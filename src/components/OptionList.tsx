@@ -20,9 +20,14 @@ interface OptionListProps<Value> {
   options: readonly DescribedOption<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
-  /** The background of an unselected option: `surface` on a page, `inset` in a sheet. */
+  /** `surface` on a page, `inset` in a sheet. */
   background?: 'surface' | 'inset';
 }
+
+const BACKGROUND_CLASSES = {
+  surface: { selected: 'border-accent bg-surface', unselected: 'border-transparent bg-surface' },
+  inset: { selected: 'border-accent bg-accent/12', unselected: 'border-transparent bg-inset' },
+};
 
 /** A single choice among options that each need a full line or a description. */
 export function OptionList<Value extends string | number>({
@@ -33,8 +38,7 @@ export function OptionList<Value extends string | number>({
   background = 'inset',
 }: OptionListProps<Value>): ReactElement {
   const isStacked = useIsStacked();
-  const unselectedClasses =
-    background === 'inset' ? 'border-transparent bg-inset' : 'border-transparent bg-surface';
+  const { selected, unselected } = BACKGROUND_CLASSES[background];
   return (
     <View role="radiogroup" aria-label={label} className="gap-2">
       {options.map((option) => (
@@ -47,7 +51,7 @@ export function OptionList<Value extends string | number>({
           onPress={() => onChange(option.value)}
           className={cn(
             'min-h-14 flex-row items-center gap-3 rounded-[20px] border-2 px-3.5 py-2.5',
-            option.value === value ? 'border-accent bg-accent/12' : unselectedClasses,
+            option.value === value ? selected : unselected,
           )}
         >
           {option.icon && !isStacked && <IconTile icon={option.icon} tone={option.tone ?? 'accent'} />}

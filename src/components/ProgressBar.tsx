@@ -13,6 +13,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction, tone = 'accent' }: ProgressBarProps): ReactElement {
   const percent = Math.floor(Math.min(1, fraction) * 100);
+  const fillClass = tone === 'warning' ? 'bg-warning-fill' : FILL_CLASSES[tone];
   return (
     <View
       accessible
@@ -23,7 +24,7 @@ export function ProgressBar({ label, fraction, tone = 'accent' }: ProgressBarPro
       aria-valuenow={percent}
       className="h-2 overflow-hidden rounded-full bg-separator"
     >
-      <View className={cn('h-full rounded-full', FILL_CLASSES[tone])} style={{ width: `${percent}%` }} />
+      <View className={cn('h-full rounded-full', fillClass)} style={{ width: `${percent}%` }} />
     </View>
   );
 }

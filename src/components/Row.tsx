@@ -7,7 +7,7 @@ import { View, type AccessibilityProps } from 'react-native';
 import { useWriteLock } from '../contexts/useWriteLock';
 import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
-import { useIsStacked, type IconComponent, type Tone } from './theme';
+import { useIsNarrow, useIsStacked, type IconComponent, type Tone } from './theme';
 import { Touchable } from './Touchable';
 
 export interface RowProps extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
@@ -24,6 +24,8 @@ export interface RowProps extends Pick<AccessibilityProps, 'accessibilityActions
   spokenValue?: string;
   /** A control after the text, outside the row's press target. */
   action?: ReactNode;
+  /** Moves `action` below the text in a narrow column. Set it for a button with a label. */
+  isActionWide?: boolean;
   onPress?(): void;
   requiresWrite?: boolean;
   /** Defaults to true for a pressable row with no `action`. */
@@ -44,6 +46,7 @@ export function Row({
   value,
   spokenValue = typeof value === 'string' ? value : undefined,
   action,
+  isActionWide = false,
   onPress,
   requiresWrite = false,
   hasChevron = onPress !== undefined && !action,
@@ -51,19 +54,21 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactElement {
   const isStacked = useIsStacked();
+  const isActionBelow = (useIsNarrow() && isActionWide) || isStacked;
   const { isLocked } = useWriteLock(requiresWrite);
+  const hasIconTile = icon !== undefined && !isStacked;
   const bodyClasses = cn(BODY_CLASSES, !subtitle && !icon && 'min-h-14');
 
   const body = (
     <>
-      {icon && !isStacked && <IconTile icon={icon} tone={tone} />}
+      {hasIconTile && <IconTile icon={icon} tone={tone} />}
       <View
         className={cn(
           'flex-1',
           isStacked ? 'items-start gap-1' : 'flex-row flex-wrap items-center gap-x-3 gap-y-1',
         )}
       >
-        <View className={isStacked ? 'self-stretch' : cn('shrink grow', leading ? 'basis-32' : 'basis-0')}>
+        <View className={isStacked ? 'self-stretch' : cn('shrink grow', leading ? 'basis-32' : 'basis-26')}>
           <Text variant="label">{title}</Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         </View>
@@ -88,8 +93,10 @@ export function Row({
   );
 
   return (
-    <View className={cn('px-4', !isStacked && 'flex-row items-center gap-2', isSelected && 'bg-accent/12')}>
-      <View className={cn('flex-row items-center gap-3', !isStacked && 'flex-1')}>
+    <View
+      className={cn('px-4', !isActionBelow && 'flex-row items-center gap-2', isSelected && 'bg-accent/12')}
+    >
+      <View className={cn('flex-row items-center gap-3', !isActionBelow && 'flex-1')}>
         {leading}
         {onPress ? (
           <Touchable
@@ -109,7 +116,15 @@ export function Row({
         )}
       </View>
       {action ? (
-        <View className={cn('flex-row items-center gap-2', isStacked && 'flex-wrap pb-3')}>{action}</View>
+        <View
+          className={cn(
+            'flex-row items-center gap-2',
+            isActionBelow && 'flex-wrap pb-3',
+            isActionBelow && hasIconTile && 'pl-13',
+          )}
+        >
+          {action}
+        </View>
       ) : null}
     </View>
   );

@@ -36,7 +36,7 @@ export function SummaryTile({
       className={isStacked ? undefined : 'flex-1'}
     >
       <Card className="grow gap-1">
-        <View className="-mr-2.5 flex-row items-center justify-between">
+        <View className="-mr-1 grow flex-row items-start justify-between">
           <Text variant="label" className="shrink">
             {title}
           </Text>

@@ -42,21 +42,25 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
   const bottom = Math.max(insets.bottom, keyboardHeight) + bottomOffset;
   const touchHeight = window.height - bottom - toast.touchY;
   const coversTouch = touchHeight > 0 && touchHeight < COVERED_HEIGHT * window.fontScale;
+  // At the bottom, an error would cover the form that failed to save.
+  const isAtTop = coversTouch || toast.isError;
+  const textTone = toast.isError ? 'onFill' : 'surface';
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={{ ...(coversTouch ? { top: insets.top + 8 } : { bottom }), pointerEvents: 'box-none' }}
+      style={{ ...(isAtTop ? { top: insets.top + 8 } : { bottom }), pointerEvents: 'box-none' }}
     >
       <View
         role="status"
         className={cn(
-          'min-h-13 w-full max-w-lg rounded-[26px] bg-foreground pl-5',
+          'min-h-13 w-full max-w-lg rounded-[26px] pl-5',
+          toast.isError ? 'bg-danger' : 'bg-foreground',
           !isStacked && 'flex-row items-center gap-3',
         )}
       >
-        {!isStacked && <Icon icon={toast.isError ? CircleAlert : Check} tone="surface" />}
+        {!isStacked && <Icon icon={toast.isError ? CircleAlert : Check} tone={textTone} />}
         <Text
-          tone="surface"
+          tone={textTone}
           className={cn('py-3', !isStacked && 'flex-1', (isStacked || !toast.action) && 'pr-5')}
         >
           {toast.message}
@@ -67,7 +71,7 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
             onPress={toast.action.onPress}
             className={cn('justify-center px-5', isStacked ? 'self-end pb-3' : 'self-stretch')}
           >
-            <Text variant="label" tone="surface">
+            <Text variant="label" tone={textTone}>
               {toast.action.label}
             </Text>
           </Touchable>

@@ -42,7 +42,7 @@ export const TINT_CLASSES: Record<Tone, string> = {
   muted: 'bg-inset',
   accent: 'bg-accent/12',
   success: 'bg-success/12',
-  warning: 'bg-warning/12',
+  warning: 'bg-warning-fill/12',
   danger: 'bg-danger/12',
   dialysis: 'bg-dialysis/12',
   vitals: 'bg-vitals/12',
@@ -71,6 +71,9 @@ export function useColor(token: ColorToken): string {
 const TABLET_MIN_WIDTH = 768;
 /** Excludes a phone in landscape, which is too short for the side rail. */
 const TABLET_MIN_HEIGHT = 500;
+const SIDE_RAIL_WIDTH = 96;
+const MAX_COLUMN_WIDTH = 430;
+const REGULAR_MIN_WIDTH = 360;
 const SINGLE_LINE_MIN_WIDTH = 300;
 
 export function useIsTablet(): boolean {
@@ -78,8 +81,19 @@ export function useIsTablet(): boolean {
   return width >= TABLET_MIN_WIDTH && height >= TABLET_MIN_HEIGHT;
 }
 
-/** True when the text is so large for the window that side-by-side content must stack. */
-export function useIsStacked(): boolean {
+/** The width of a phone's window or of one tablet pane, divided by the font scale. */
+function useScaledColumnWidth(): number {
   const { width, fontScale } = useWindowDimensions();
-  return Math.min(width, 430) / fontScale < SINGLE_LINE_MIN_WIDTH;
+  const columnWidth = useIsTablet() ? (width - SIDE_RAIL_WIDTH) / 2 : width;
+  return Math.min(columnWidth, MAX_COLUMN_WIDTH) / fontScale;
+}
+
+/** True on a small phone or with larger text, where a row has room for less than the full design. */
+export function useIsNarrow(): boolean {
+  return useScaledColumnWidth() < REGULAR_MIN_WIDTH;
+}
+
+/** True when the text is so large for its column that side-by-side content must stack. */
+export function useIsStacked(): boolean {
+  return useScaledColumnWidth() < SINGLE_LINE_MIN_WIDTH;
 }

@@ -1,16 +1,17 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { Banner } from '../components/Banner';
 import { Button, IconButton } from '../components/Button';
 import { DeleteButton } from '../components/DeleteButton';
 import { FieldMessage } from '../components/forms/FieldMessage';
 import type { SchemaForm } from '../components/forms/useSchemaForm';
-import { Text } from '../components/Text';
 import { usePostponedReload } from '../contexts/timeZoneReload';
 import { SheetLayout } from './Sheet.layout';
 
@@ -37,8 +38,8 @@ interface FormSheetLayoutProps<Values extends FieldValues, Output> {
 function DiscardQuestion({ onKeep, onDiscard }: { onKeep(): void; onDiscard(): void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="alert" className="gap-3 border-t border-separator pt-3">
-      <Text variant="label">{t('forms.discard.question')}</Text>
+    <View className="gap-3">
+      <Banner isAlert icon={TriangleAlert} tone="warning" title={t('forms.discard.question')} />
       <View className="flex-row flex-wrap gap-2">
         <Button
           size="large"

@@ -1,3 +1,4 @@
+import { cn } from 'heroui-native/utils';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../components/Button';
 import { Text } from '../components/Text';
-import { useIsStacked } from '../components/theme';
+import { useIsNarrow, useIsStacked } from '../components/theme';
 import { useNavigator } from '../contexts/navigator';
 import { DetailPaneContext } from './pane';
 
@@ -24,16 +25,12 @@ export function Header({ title, subtitle, action, isTabRoot = false }: HeaderPro
   const navigator = useNavigator();
   const isDetailPane = use(DetailPaneContext);
   const isStacked = useIsStacked();
+  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
-  const subtitleText = subtitle ? (
-    <Text variant="secondary" numberOfLines={2}>
-      {subtitle}
-    </Text>
-  ) : null;
 
   return (
     <View className="rounded-b-3xl bg-surface px-4 pb-3" style={{ paddingTop: insets.top + 8 }}>
-      <View className="min-h-13 flex-row items-center gap-3">
+      <View className={cn('min-h-13 flex-row items-center', isNarrow ? 'gap-1.5' : 'gap-3')}>
         {!isTabRoot && !isDetailPane && (
           <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigator.goBack} />
         )}
@@ -41,11 +38,24 @@ export function Header({ title, subtitle, action, isTabRoot = false }: HeaderPro
           <Text variant={isTabRoot ? 'title' : 'barTitle'} role="heading" numberOfLines={2}>
             {title}
           </Text>
-          {!isStacked && subtitleText}
+          {subtitle && !isStacked ? (
+            <Text variant="secondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
         {action}
       </View>
-      {isStacked && <View className="px-1">{subtitleText}</View>}
     </View>
+  );
+}
+
+/** With large text, the subtitle leaves the fixed header and scrolls with the content. */
+export function StackedSubtitle({ subtitle }: Pick<HeaderProps, 'subtitle'>): ReactElement | null {
+  if (!useIsStacked() || !subtitle) return null;
+  return (
+    <Text variant="secondary" className="px-1.5">
+      {subtitle}
+    </Text>
   );
 }

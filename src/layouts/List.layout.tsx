@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { LapsedBanner } from '../components/LapsedBanner';
 import { RowSeparator } from '../components/RowGroup';
 import { SectionHeader } from '../components/SectionHeader';
-import { Header, type HeaderProps } from './Header';
+import { Header, StackedSubtitle, type HeaderProps } from './Header';
 import { PageLayout } from './Page.layout';
 
 export interface ListSection<Item> {
@@ -66,7 +66,7 @@ export function ListLayout<Item extends { id: string }>({
   function renderCell(cell: Cell<Item>): ReactElement {
     if (cell.type === 'header') {
       return (
-        <View className={cn(COLUMN_CLASSES, cell.title ? 'py-3' : 'pt-3')}>
+        <View className={cn(COLUMN_CLASSES, cell !== cells[0] && 'pt-3', cell.title && 'pb-3')}>
           {cell.title ? <SectionHeader title={cell.title} aside={cell.aside} /> : null}
         </View>
       );
@@ -101,8 +101,11 @@ export function ListLayout<Item extends { id: string }>({
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
           <View className={cn(COLUMN_CLASSES, 'gap-3 pt-3')}>
+            <StackedSubtitle subtitle={headerProps.subtitle} />
             {headerProps.isTabRoot && <LapsedBanner />}
             {top}
+            {/* Adds a gap below the cards, and no space when there are none. */}
+            <View />
           </View>
         }
         ListFooterComponent={<View className={cn(COLUMN_CLASSES, 'gap-3 pt-3 pb-20')}>{bottom}</View>}

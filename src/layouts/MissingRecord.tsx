@@ -17,7 +17,7 @@ export function MissingRecordPage({ title }: { title: string }): ReactElement {
     <PageLayout title={title}>
       <EmptyState
         icon={SearchX}
-        tone="muted"
+        tone="accent"
         title={t('common.missingRecord.title')}
         message={t('common.missingRecord.message')}
       >

@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
+import { cn } from 'heroui-native/utils';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { withUniwind } from 'uniwind';
 import { IconButton } from '../components/Button';
 import { TextInputContext } from '../components/forms/InputBox';
 import { Text } from '../components/Text';
-import { useColor } from '../components/theme';
+import { useColor, useIsStacked } from '../components/theme';
 import { useRuntime } from '../contexts/runtime';
 import { hideToast } from '../contexts/toast';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
@@ -39,7 +40,6 @@ export function SheetLayout({
   footer,
   canDragToClose = true,
 }: SheetLayoutProps): ReactElement {
-  const { t } = useTranslation();
   // Bound to this route, so a second tap on Close cannot also close the page below.
   const { goBack } = useNavigation();
   const window = useWindowDimensions();
@@ -54,7 +54,9 @@ export function SheetLayout({
   useEffect(() => hideToast(runtime), [runtime]);
 
   const topInset = insets.top + 12;
-  const height = Math.min(HANDLE_HEIGHT + contentHeight + footerHeight, window.height - topInset);
+  const fullHeight = HANDLE_HEIGHT + contentHeight + footerHeight;
+  const height = Math.min(fullHeight, window.height - topInset);
+  const hasFooterBorder = footer !== undefined && height < fullHeight;
   const sideMargin = Math.max(0, (window.width - insets.left - insets.right - MAX_WIDTH) / 2);
 
   return (
@@ -91,20 +93,15 @@ export function SheetLayout({
               className="gap-4 px-5 pb-3"
               onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
             >
-              <View className="flex-row items-center gap-3">
-                <View className="flex-1">
-                  <Text variant="heading" role="heading">
-                    {title}
-                  </Text>
-                  {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-                </View>
-                <IconButton icon={X} label={t('common.close')} onPress={goBack} />
-              </View>
+              <SheetHeader title={title} subtitle={subtitle} onClose={goBack} />
               {children}
             </View>
           </BottomSheetScrollView>
           <View
-            className="gap-3 px-5 pt-2"
+            className={cn(
+              'gap-3 border-t px-5 pt-2',
+              hasFooterBorder ? 'border-separator' : 'border-transparent',
+            )}
             style={{ paddingBottom: 12 + (isKeyboardVisible ? 0 : insets.bottom) }}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
@@ -112,6 +109,30 @@ export function SheetLayout({
           </View>
         </TextInputContext>
       </BottomSheet>
+    </View>
+  );
+}
+
+function SheetHeader({
+  title,
+  subtitle,
+  onClose,
+}: Pick<SheetLayoutProps, 'title' | 'subtitle'> & { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const isStacked = useIsStacked();
+  const subtitleText = subtitle ? <Text variant="secondary">{subtitle}</Text> : null;
+  return (
+    <View>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          {!isStacked && subtitleText}
+        </View>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </View>
+      {isStacked && subtitleText}
     </View>
   );
 }

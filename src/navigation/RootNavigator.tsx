@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useColor, useIsTablet } from '../components/theme';
+import { useColor } from '../components/theme';
 import { ToastHost } from '../components/ToastHost';
 import { NavigatorContext } from '../contexts/navigator';
 import { useRuntime } from '../contexts/runtime';
@@ -25,6 +25,9 @@ import { TAB_BAR_HEIGHT } from './TabBar';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
+
+/** Clears the tab bar and a sheet's Save button. */
+const TOAST_OFFSET = TAB_BAR_HEIGHT + 16;
 
 // Contained presentations stay below the toast, which a separate iOS window would cover.
 const OVERLAY_OPTIONS: Record<'sheet' | 'modal', NativeStackNavigationOptions> = {
@@ -51,7 +54,6 @@ export function RootNavigator(): ReactElement {
   const [readyKey, setReadyKey] = useState<string>();
   const isReady = readyKey === containerKey;
   const insets = useSafeAreaInsets();
-  const toastOffset = useIsTablet() ? 24 : TAB_BAR_HEIGHT + 16;
 
   useTimeZoneReload();
   useEffect(() => {
@@ -100,7 +102,7 @@ export function RootNavigator(): ReactElement {
           </Stack.Navigator>
         </NavigationContainer>
       </View>
-      <ToastHost bottomOffset={toastOffset} />
+      <ToastHost bottomOffset={TOAST_OFFSET} />
     </NavigatorContext>
   );
 }

@@ -151,11 +151,11 @@ describe('Erase all data', () => {
   });
 });
 
-it('reports a record that could not be read', async () => {
+it.each(['/', '/settings'])('reports a record that could not be read on %s', async (link) => {
   const runtime = createTestRuntime();
   runtime.ports.keyValueStore.set('record/fluidEntry/damaged', '{"id":');
   runtime.records.get('fluidEntry', 'damaged');
-  await renderApp({ runtime, link: '/settings' });
+  await renderApp({ runtime, link });
   expect(screen.getByText('1 record could not be read')).toBeOnTheScreen();
 });
 

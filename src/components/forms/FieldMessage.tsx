@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../Icon';
+import { InlineIcon } from '../Icon';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 
@@ -21,9 +21,9 @@ export function FieldMessage({ error, warning }: FieldMessageProps): ReactElemen
   return (
     <View role="alert" className="flex-row gap-1.5">
       <View className="pt-0.5">
-        <Icon icon={error ? CircleAlert : TriangleAlert} tone={tone} size={16} />
+        <InlineIcon icon={error ? CircleAlert : TriangleAlert} tone={tone} size={16} />
       </View>
-      <Text variant="secondary" tone={tone} className="flex-1">
+      <Text variant="secondary" tone={tone} className="min-w-0 flex-1">
         {message}
       </Text>
     </View>

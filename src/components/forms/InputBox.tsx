@@ -42,9 +42,9 @@ export function InputBox({
       className={cn(
         'flex-row items-center gap-1 rounded-2xl border-2 border-transparent bg-inset',
         isNumeric ? 'px-2' : 'px-3',
-        isFocused && 'border-accent bg-accent/12',
-        isInvalid && 'border-danger',
         className,
+        isFocused && !isInvalid && 'border-accent bg-accent/12',
+        isInvalid && 'border-danger',
       )}
     >
       {icon && <Icon icon={icon} tone="muted" />}
@@ -53,7 +53,7 @@ export function InputBox({
         accessibilityHint={unit}
         aria-invalid={isInvalid}
         placeholderTextColor={mutedColor}
-        maxFontSizeMultiplier={isNumeric ? 1.5 : 2}
+        maxFontSizeMultiplier={isNumeric ? 1.6 : 2}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={cn(
           'min-h-11 min-w-0 flex-1 px-0 py-2 text-foreground',

@@ -4,17 +4,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatNumberInput } from '../../lib/formatNumbers';
 import { parseDecimalInput } from '../../lib/parseDecimalInput';
 import { IconButton } from '../Button';
-import { useIsStacked } from '../theme';
+import { useIsNarrow, useIsStacked } from '../theme';
 import { Field } from './Field';
 import { InputBox } from './InputBox';
 import type { FieldBinding } from './useSchemaForm';
 
-const INLINE_STEPPER_MIN_WIDTH = 360;
 const MINUS_PATTERN = /^\s*[-−]/;
 
 interface NumberFieldProps<Values extends FieldValues> extends FieldBinding<Values, string> {
@@ -50,8 +49,8 @@ export function NumberField<Values extends FieldValues>({
   ...inputProps
 }: NumberFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const isStepperTooWide = useWindowDimensions().width < INLINE_STEPPER_MIN_WIDTH && step !== undefined;
-  const isInline = !useIsStacked() && !isFullWidth && !isStepperTooWide;
+  const areButtonsTooWide = useIsNarrow() && (step !== undefined || isSigned);
+  const isInline = !useIsStacked() && !isFullWidth && !areButtonsTooWide;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { formatWeekday } from '../../lib/formatDates';
 import { Chip } from '../Chip';
+import { useIsStacked } from '../theme';
 import { Field } from './Field';
 import type { FieldBinding } from './useSchemaForm';
 
@@ -19,6 +20,7 @@ export function WeekdaysField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const { width, fontScale } = useWindowDimensions();
   const isOneRow = width >= ONE_ROW_MIN_WIDTH && fontScale <= 1;
+  const wrappedClasses = useIsStacked() ? 'grow-0 basis-[32%] px-0' : 'grow-0 basis-[23.5%] px-0';
   const selected: number[] = field.value;
 
   function toggleWeekday(toggled: number): void {
@@ -36,7 +38,7 @@ export function WeekdaysField<Values extends FieldValues>({
             accessibleName={formatWeekday(weekday, 'weekday')}
             isSelected={selected.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}
-            className={isOneRow ? 'px-0' : 'grow-0 basis-[23.5%] px-0'}
+            className={isOneRow ? 'basis-0 px-0' : wrappedClasses}
           />
         ))}
       </View>

@@ -121,6 +121,7 @@ export const checklist = {
   markedDone: '{{title}} marked done',
   markedNotDone: '{{title}} marked not done',
   checkbox: '{{title}}, done',
+  checkboxText: 'Done',
   percent: '{{percent}}%',
   footnote:
     'Renewal times are starting points, so check them with your center. Only your center can tell you whether you are on the waiting list.',

@@ -43,7 +43,7 @@ export const common = {
   saveFailed: 'That was not saved. Your phone may be out of space. Free some up and try again.',
   lapsed: {
     title: 'Logging is paused',
-    message: 'Your records are safe. You can still read, share and export them.',
+    message: 'You can still read, share and export your records.',
     action: 'See plans',
     hint: 'Locked. Opens subscription plans.',
   },

@@ -30,7 +30,8 @@ export const reminders = {
   },
   upcoming: {
     title: 'Coming up',
-    empty: 'Nothing is coming up. Reminders that you set anywhere in Renday are listed here.',
+    emptyTitle: 'Nothing is coming up',
+    emptyMessage: 'Reminders that you set anywhere in Renday are listed here.',
   },
   dialysis: {
     title: 'Dialysis reminders',

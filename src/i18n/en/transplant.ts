@@ -73,6 +73,7 @@ export const transplant = {
     subtitle: 'As your center last told you',
     change: 'Change status',
     timeline: 'Timeline',
+    emptyTimelineTitle: 'No changes yet',
     emptyTimeline: 'Each change of status is kept here, with its date.',
     details: 'Center and medical details',
     form: {

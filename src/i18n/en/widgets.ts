@@ -3,7 +3,7 @@ export const widgets = {
   dose: {
     title: 'Next dose',
     none: 'None due',
-    noneDetail: 'Nothing coming up soon',
+    noneDetail: 'Nothing coming up',
     count_one: '{{count}} medication',
     count_other: '{{count}} medications',
     due: 'Due now',

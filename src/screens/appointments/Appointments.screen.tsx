@@ -61,36 +61,40 @@ export function AppointmentsScreen(): ReactElement {
   };
   const hasAny = appointments.length > 0 || hasOtherPeriod;
   const emptyKind = hasAny ? period : 'all';
+  const controls = (
+    <>
+      {hasAny && (
+        <SegmentedControl<Period>
+          label={t('appointments.list.filter')}
+          options={PERIODS.map((value) => ({ value, label: t(`appointments.list.${value}`) }))}
+          value={period}
+          onChange={setPeriod}
+        />
+      )}
+      <MirrorFailureBanner />
+      {period === 'upcoming' && appointments.some(({ remindMin }) => remindMin !== undefined) && (
+        <NotificationBanner />
+      )}
+    </>
+  );
 
   return (
     <TwoPaneLayout detail={selectedId && <AppointmentScreen appointmentId={selectedId} />}>
       <ListLayout
         title={t('appointments.title')}
         action={<IconButton variant="solid" {...addProps} />}
-        top={
+        top={controls}
+        emptyState={
           <>
-            {hasAny && (
-              <SegmentedControl<Period>
-                label={t('appointments.list.filter')}
-                options={PERIODS.map((value) => ({ value, label: t(`appointments.list.${value}`) }))}
-                value={period}
-                onChange={setPeriod}
-              />
-            )}
-            <MirrorFailureBanner />
-            {period === 'upcoming' && appointments.some(({ remindMin }) => remindMin !== undefined) && (
-              <NotificationBanner />
-            )}
-            {appointments.length === 0 && (
-              <EmptyState
-                icon={CalendarDays}
-                tone="accent"
-                title={t(`appointments.empty.${emptyKind}.title`)}
-                message={t(`appointments.empty.${emptyKind}.message`)}
-              >
-                {emptyKind !== 'past' && <Button {...addProps} />}
-              </EmptyState>
-            )}
+            {controls}
+            <EmptyState
+              icon={CalendarDays}
+              tone="accent"
+              title={t(`appointments.empty.${emptyKind}.title`)}
+              message={t(`appointments.empty.${emptyKind}.message`)}
+            >
+              {emptyKind !== 'past' && <Button {...addProps} />}
+            </EmptyState>
           </>
         }
         sections={[...groupBy(appointments, getSectionTitle)].map(([title, items]) => ({

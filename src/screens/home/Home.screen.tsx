@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { UnreadableRecordsBanner } from '../../components/backup/UnreadableRecordsBanner';
 import { IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
-import { useIsTablet } from '../../components/theme';
 import { useNavigator } from '../../contexts/navigator';
 import { useQuery, useToday } from '../../contexts/useQuery';
 import { PageLayout } from '../../layouts/Page.layout';
@@ -28,8 +28,6 @@ export function HomeScreen(): ReactElement {
   const today = useToday();
   const profile = useQuery(findProfile);
   const trialDaysLeft = useQuery(getTrialDaysLeft);
-  const isTablet = useIsTablet();
-  const columnClasses = isTablet ? 'flex-1 gap-3' : 'gap-3';
 
   const subtitle =
     trialDaysLeft === undefined
@@ -39,22 +37,14 @@ export function HomeScreen(): ReactElement {
   return (
     <PageLayout
       isTabRoot
-      isWide={isTablet}
       title={t('home.greeting', { name: profile?.displayName.split(/\s/)[0] })}
       subtitle={subtitle}
       action={
         <IconButton icon={Settings} label={t('home.settings')} onPress={() => navigator.open('Settings')} />
       }
-    >
-      <View className={isTablet ? 'flex-row items-start gap-3' : 'gap-3'}>
-        <View className={columnClasses}>
-          <FluidCard />
-          <View className="flex-row flex-wrap gap-3">
-            <DialysisAction />
-            <VitalsAction />
-          </View>
-        </View>
-        <View className={columnClasses}>
+      secondColumn={
+        <>
+          <UnreadableRecordsBanner />
           <DueReminders />
           <RowGroup>
             <NextDoseRow />
@@ -63,7 +53,13 @@ export function HomeScreen(): ReactElement {
           </RowGroup>
           <LatestVitals />
           <TransplantCard />
-        </View>
+        </>
+      }
+    >
+      <FluidCard />
+      <View className="flex-row flex-wrap gap-3">
+        <DialysisAction />
+        <VitalsAction />
       </View>
     </PageLayout>
   );

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
 import { useNavigator } from '../../contexts/navigator';
 import { useRuntime } from '../../contexts/runtime';
 import { useQuery } from '../../contexts/useQuery';
@@ -75,7 +75,7 @@ export function LabTestPickerSheet({ listedIds }: { listedIds: string }): ReactE
       }
     >
       <TestSearch query={query} onChange={setQuery} hasMatches={matches.length > 0} />
-      <View className="-mx-4">
+      <RowGroup className="-mx-4">
         {matches.map((test) => (
           <Row
             key={test.id}
@@ -84,7 +84,7 @@ export function LabTestPickerSheet({ listedIds }: { listedIds: string }): ReactE
             onPress={() => pickTest(test)}
           />
         ))}
-      </View>
+      </RowGroup>
     </SheetLayout>
   );
 }

@@ -78,7 +78,12 @@ export function LabsScreen(): ReactElement {
         top={
           <>
             {urgentResult && <PotassiumPrompt result={urgentResult} />}
-            <TestSearch query={query} onChange={setQuery} hasMatches={matches.length > 0} />
+            <TestSearch
+              query={query}
+              onChange={setQuery}
+              hasMatches={matches.length > 0}
+              className="bg-surface"
+            />
           </>
         }
         sections={sections}

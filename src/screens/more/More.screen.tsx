@@ -22,7 +22,31 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   return (
-    <PageLayout isTabRoot title={t('common.tabs.More')}>
+    <PageLayout
+      isTabRoot
+      title={t('common.tabs.More')}
+      secondColumn={
+        <>
+          <SectionHeader title={t('more.sections.daily')} />
+          <RowGroup>
+            <FluidLogRow />
+            <RemindersRow />
+          </RowGroup>
+
+          <SectionHeader title={t('more.sections.app')} />
+          <RowGroup>
+            <SubscriptionRow />
+            <Row
+              icon={Settings}
+              tone="muted"
+              title={t('settings.title')}
+              subtitle={t('more.settings')}
+              onPress={() => navigator.open('Settings')}
+            />
+          </RowGroup>
+        </>
+      }
+    >
       <ProfileCard />
 
       <SectionHeader title={t('more.sections.care')} />
@@ -36,24 +60,6 @@ export function MoreScreen(): ReactElement {
           title={t('reports.title')}
           subtitle={t('more.reports')}
           onPress={() => navigator.open('Reports')}
-        />
-      </RowGroup>
-
-      <SectionHeader title={t('more.sections.daily')} />
-      <RowGroup>
-        <FluidLogRow />
-        <RemindersRow />
-      </RowGroup>
-
-      <SectionHeader title={t('more.sections.app')} />
-      <RowGroup>
-        <SubscriptionRow />
-        <Row
-          icon={Settings}
-          tone="muted"
-          title={t('settings.title')}
-          subtitle={t('more.settings')}
-          onPress={() => navigator.open('Settings')}
         />
       </RowGroup>
     </PageLayout>

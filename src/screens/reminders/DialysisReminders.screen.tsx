@@ -58,7 +58,6 @@ export function DialysisRemindersScreen(): ReactElement {
           message={t('reminders.dialysis.emptyMessage')}
         >
           <Button
-            size="large"
             icon={Plus}
             requiresWrite
             label={t('reminders.dialysis.add')}

@@ -26,7 +26,30 @@ export function SettingsScreen(): ReactElement | null {
   if (!profile) return null;
 
   return (
-    <PageLayout title={t('settings.title')}>
+    <PageLayout
+      title={t('settings.title')}
+      secondColumn={
+        <>
+          <SectionHeader title={t('settings.sections.data')} />
+          <BackupRows />
+          <RowGroup>
+            <Row
+              icon={Trash}
+              tone="danger"
+              title={t('settings.erase.title')}
+              subtitle={t('settings.erase.subtitle')}
+              onPress={() => navigator.open('EraseData')}
+            />
+          </RowGroup>
+
+          <SectionHeader title={t('settings.sections.notices')} />
+          <Notices />
+
+          <SectionHeader title={t('settings.sections.about')} />
+          <AboutRows />
+        </>
+      }
+    >
       <UnreadableRecordsBanner />
       <SectionHeader title={t('settings.sections.profile')} />
       <ProfileRows profile={profile} />
@@ -46,24 +69,6 @@ export function SettingsScreen(): ReactElement | null {
 
       <SectionHeader title={t('settings.sections.connections')} />
       <ConnectionRows />
-
-      <SectionHeader title={t('settings.sections.data')} />
-      <BackupRows />
-      <RowGroup>
-        <Row
-          icon={Trash}
-          tone="danger"
-          title={t('settings.erase.title')}
-          subtitle={t('settings.erase.subtitle')}
-          onPress={() => navigator.open('EraseData')}
-        />
-      </RowGroup>
-
-      <SectionHeader title={t('settings.sections.notices')} />
-      <Notices />
-
-      <SectionHeader title={t('settings.sections.about')} />
-      <AboutRows />
     </PageLayout>
   );
 }

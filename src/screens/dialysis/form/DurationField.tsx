@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Field } from '../../../components/forms/Field';
 import { InputBox } from '../../../components/forms/InputBox';
-import { useIsStacked } from '../../../components/theme';
+import { useIsNarrow } from '../../../components/theme';
 import type { SessionFormControl } from './useSessionForm';
 
 interface DurationFieldProps {
@@ -18,7 +18,7 @@ interface DurationFieldProps {
 
 export function DurationField({ control, label, hint, warning }: DurationFieldProps): ReactElement {
   const { t } = useTranslation();
-  const isInline = !useIsStacked();
+  const isInline = !useIsNarrow();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },

@@ -1,3 +1,4 @@
+import { cn } from 'heroui-native/utils';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +8,12 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { useIsStacked } from '../../../components/theme';
+import { useIsNarrow, useIsStacked } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
 import { useNavigator } from '../../../contexts/navigator';
 import { useMeasures, useQuery } from '../../../contexts/useQuery';
 import { useWrite } from '../../../contexts/useWrite';
+import { useWriteLock } from '../../../contexts/useWriteLock';
 import { listQuickAmountsMl } from '../../../domain/fluid/fluid';
 import { formatMeasure, formatMeasureValue } from '../../../i18n/format';
 import { addFluidEntry, getFluidToday } from '../../../services/fluid.service';
@@ -25,7 +27,10 @@ export function FluidCard(): ReactElement {
   const { drink } = useMeasures();
   const total = useQuery(getFluidToday);
   const isStacked = useIsStacked();
-  const buttonClasses = isStacked ? 'min-w-[40%] grow px-2' : 'min-w-[20%] grow px-1';
+  const isNarrow = useIsNarrow();
+  const { isLocked } = useWriteLock();
+  // "Custom" fits a quarter of the card only at the regular size and with no lock icon.
+  const buttonClasses = cn('grow px-1', isStacked && 'min-w-[40%]', !isNarrow && !isLocked && 'basis-0');
 
   function addDrink(ml: number): void {
     runWrite({
@@ -45,7 +50,7 @@ export function FluidCard(): ReactElement {
         <Text variant="label">{t('fluid.today')}</Text>
         <Icon icon={ChevronRight} tone="muted" />
       </Touchable>
-      <View className={isStacked ? 'mb-3' : '-mt-3 mb-3'}>
+      <View className={isStacked ? 'my-3' : '-mt-3 mb-3'}>
         <FluidRing total={total} measure={drink} />
       </View>
       <View className="flex-row flex-wrap gap-1.5">
@@ -66,7 +71,7 @@ export function FluidCard(): ReactElement {
           label={t('fluid.custom')}
           accessibleName={t('fluid.customAmount')}
           onPress={() => navigator.open('FluidEntry')}
-          className={isStacked ? buttonClasses : 'grow px-2'}
+          className={buttonClasses}
         />
       </View>
     </Card>

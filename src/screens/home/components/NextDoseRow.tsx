@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { useFormIcon } from '../../../components/medications/useFormIcon';
+import { FORM_ICONS } from '../../../components/medications/formIcons';
 import { useLogDoses } from '../../../components/medications/useLogDoses';
 import { Row } from '../../../components/Row';
 import { useDoubleTapGuard } from '../../../components/useDoubleTapGuard';
@@ -57,13 +57,12 @@ export function NextDoseRow(): ReactElement {
   const today = useToday();
   const dose = useQuery(getNextDose);
   const isDue = useQuery(isDoseDue, dose?.scheduledAt);
-  const icon = useFormIcon(dose?.medication.form);
   if (!dose) return <NoDoseRow />;
 
   const isLaterDay = dose.date > today;
   return (
     <Row
-      icon={icon}
+      icon={FORM_ICONS[dose.medication.form]}
       tone="meds"
       title={formatMedicationName(dose.medication, dose)}
       subtitle={
@@ -73,6 +72,7 @@ export function NextDoseRow(): ReactElement {
               time: formatTime(dose.scheduledAt),
             })
       }
+      isActionWide
       action={isLaterDay ? undefined : <MarkTakenButton dose={dose} />}
       onPress={() => navigator.open('Meds')}
     />

@@ -24,8 +24,8 @@ export function QuickAction({ label, icon, tone, onPress }: QuickActionProps): R
       requiresWrite
       onPress={onPress}
       className={cn(
-        'min-h-16 grow flex-row items-center gap-2.5 rounded-3xl bg-surface py-3 pr-0.5 pl-3',
-        isStacked ? 'basis-full' : 'basis-2/5',
+        'min-h-16 grow flex-row items-center gap-2.5 rounded-3xl bg-surface py-3 pl-3',
+        isStacked ? 'basis-full pr-3' : 'basis-2/5 pr-0.5',
       )}
     >
       <IconTile icon={isLocked ? Lock : icon} tone={isLocked ? 'muted' : tone} />

@@ -1,3 +1,4 @@
+import { cn } from 'heroui-native/utils';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +10,11 @@ interface TestSearchProps {
   query: string;
   onChange(query: string): void;
   hasMatches: boolean;
+  /** Sets the background of the input. */
+  className?: string;
 }
 
-export function TestSearch({ query, onChange, hasMatches }: TestSearchProps): ReactElement {
+export function TestSearch({ query, onChange, hasMatches, className }: TestSearchProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -25,7 +28,7 @@ export function TestSearch({ query, onChange, hasMatches }: TestSearchProps): Re
         autoCapitalize="none"
         enterKeyHint="search"
         clearButtonMode="while-editing"
-        className="gap-2"
+        className={cn('gap-2', className)}
       />
       {!hasMatches && query !== '' && (
         <Text tone="muted" className="px-1.5">

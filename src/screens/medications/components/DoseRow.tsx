@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormIcon } from '../../../components/medications/useFormIcon';
+import { useFormIcon } from '../../../components/medications/formIcons';
 import { Row } from '../../../components/Row';
 import { StatusPill } from '../../../components/StatusPill';
 import { useNavigator } from '../../../contexts/navigator';

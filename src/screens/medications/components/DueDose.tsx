@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../../components/Button';
-import { useFormIcon } from '../../../components/medications/useFormIcon';
+import { useFormIcon } from '../../../components/medications/formIcons';
 import { useLogDoses } from '../../../components/medications/useLogDoses';
 import { Row } from '../../../components/Row';
 import { StatusPill } from '../../../components/StatusPill';

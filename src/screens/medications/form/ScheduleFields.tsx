@@ -9,6 +9,7 @@ import { DateField } from '../../../components/forms/DateTimeFields';
 import { NumberField } from '../../../components/forms/NumberField';
 import { TimesField } from '../../../components/forms/TimesField';
 import { WeekdaysField } from '../../../components/forms/WeekdaysField';
+import { useIsStacked } from '../../../components/theme';
 import { useQuery } from '../../../contexts/useQuery';
 import { doTimesStartTomorrow } from '../../../services/medications/editMedication.service';
 import { FREQUENCIES, type MedicationFormValues } from './medicationForm';
@@ -21,6 +22,7 @@ interface ScheduleFieldsProps {
 
 export function ScheduleFields({ control, medId }: ScheduleFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const [frequency, times] = useWatch({ control, name: ['frequency', 'times'] });
   const hasTimes = frequency !== 'asNeeded';
   const startsTomorrow = useQuery(doTimesStartTomorrow, medId, hasTimes ? times : []);
@@ -35,7 +37,7 @@ export function ScheduleFields({ control, medId }: ScheduleFieldsProps): ReactEl
         options={FREQUENCIES.map((value) => ({
           value,
           label: t(`medications.form.frequencies.${value}`),
-          className: 'basis-[45%]',
+          className: isStacked ? 'basis-full' : 'basis-[45%]',
         }))}
       />
       {frequency === 'weekdays' && (

@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeletableRow } from '../../../components/DeletableRow';
-import { useFormIcon } from '../../../components/medications/useFormIcon';
+import { useFormIcon } from '../../../components/medications/formIcons';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StatusPill } from '../../../components/StatusPill';

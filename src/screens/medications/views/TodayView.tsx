@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { useFormIcon } from '../../../components/medications/useFormIcon';
+import { useFormIcon } from '../../../components/medications/formIcons';
 import { NotificationBanner } from '../../../components/reminders/NotificationBanner';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';

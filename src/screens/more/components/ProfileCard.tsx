@@ -1,4 +1,3 @@
-import { cn } from 'heroui-native/utils';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,9 +20,9 @@ export function ProfileCard(): ReactElement | null {
   if (!profile) return null;
 
   return (
-    <Card className={cn('gap-x-4', !isStacked && 'flex-row items-center')}>
+    <Card className="flex-row items-center gap-x-4">
       {!isStacked && <Avatar name={profile.displayName} />}
-      <View accessible className={cn('gap-0.5', !isStacked && 'flex-1')}>
+      <View accessible className="flex-1 gap-0.5">
         <Text variant="heading">{profile.displayName}</Text>
         <Text variant="secondary">{t(`common.modality.${profile.modality}`)}</Text>
       </View>

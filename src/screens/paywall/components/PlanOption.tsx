@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CheckCircle } from '../../../components/CheckCircle';
+import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { useIsStacked } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
@@ -28,6 +29,7 @@ export function PlanOption({
 }: PlanOptionProps): ReactElement {
   const { t } = useTranslation();
   const isStacked = useIsStacked();
+  const lineClasses = isStacked ? 'gap-1' : 'flex-row items-center justify-between gap-2';
   const name = t(`paywall.plans.name.${plan.id}`);
   const detail = formatPlanDetail(plan);
   const savings = savingsPercent > 0 ? t('paywall.plans.savings', { percent: savingsPercent }) : undefined;
@@ -46,30 +48,25 @@ export function PlanOption({
       )}
     >
       <CheckCircle isChecked={isSelected} />
-      <View className={cn('flex-1', isStacked ? 'gap-1' : 'flex-row items-center gap-2')}>
-        <View className={cn(!isStacked && 'flex-1')}>
-          <Text variant="label">{name}</Text>
-          {!isStacked && <Text variant="secondary">{detail}</Text>}
-        </View>
-        <View className={cn(!isStacked && 'items-end')}>
+      <View className="flex-1">
+        <View className={lineClasses}>
+          <View className="shrink flex-row flex-wrap items-center gap-x-2">
+            <Text variant="label">{name}</Text>
+            {savings && <StatusPill tone="success" label={savings} />}
+          </View>
           <Text variant="heading" className="tabular-nums">
             {plan.displayPrice}
           </Text>
+        </View>
+        <View className={lineClasses}>
+          {!isStacked && (
+            <Text variant="secondary" className="shrink">
+              {detail}
+            </Text>
+          )}
           <Text variant="secondary">{t(`paywall.plans.period.${plan.id}`)}</Text>
         </View>
-        {savings && isStacked && (
-          <Text variant="caption" tone="success">
-            {savings}
-          </Text>
-        )}
       </View>
-      {savings && !isStacked && (
-        <View className="absolute -top-2.5 left-13 rounded-full bg-success px-2 py-px">
-          <Text variant="axis" tone="onFill" className="font-semibold">
-            {savings}
-          </Text>
-        </View>
-      )}
     </Touchable>
   );
 }

@@ -1,11 +1,10 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
 import { useQuery, useToday } from '../../../contexts/useQuery';
 import { formatDayAndTime } from '../../../i18n/format';
 import { getReminderPlan } from '../../../services/reminders/reminderPlan.service';
@@ -21,22 +20,24 @@ export function UpcomingReminders(): ReactElement {
   return (
     <>
       <SectionHeader title={t('reminders.upcoming.title')} />
-      {reminders.length === 0 ? (
-        <Card>
-          <Text tone="muted">{t('reminders.upcoming.empty')}</Text>
-        </Card>
-      ) : (
-        <RowGroup>
-          {reminders.map(({ id, kind, at, detailedText }) => (
-            <Row
-              key={id}
-              {...REMINDER_APPEARANCE[kind]}
-              title={formatDayAndTime(at, today)}
-              subtitle={detailedText.title}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <RowGroup>
+        {reminders.length === 0 && (
+          <Row
+            icon={AlarmClock}
+            tone="muted"
+            title={t('reminders.upcoming.emptyTitle')}
+            subtitle={t('reminders.upcoming.emptyMessage')}
+          />
+        )}
+        {reminders.map(({ id, kind, at, detailedText }) => (
+          <Row
+            key={id}
+            {...REMINDER_APPEARANCE[kind]}
+            title={formatDayAndTime(at, today)}
+            subtitle={detailedText.title}
+          />
+        ))}
+      </RowGroup>
     </>
   );
 }

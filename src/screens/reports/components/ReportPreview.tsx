@@ -10,7 +10,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useColor } from '../../../components/theme';
 import { useRuntime } from '../../../contexts/runtime';
-import { Header } from '../../../layouts/Header';
+import { Header, StackedSubtitle } from '../../../layouts/Header';
 import { PageLayout } from '../../../layouts/Page.layout';
 import { useReport, type CreateReport } from '../useReport';
 import { DeliveryBar } from './DeliveryBar';
@@ -53,6 +53,9 @@ export function ReportPreview({ title, createReport }: ReportPreviewProps): Reac
       <Header title={title} subtitle={subtitle} />
       {report ? (
         <>
+          <View className="px-3">
+            <StackedSubtitle subtitle={subtitle} />
+          </View>
           <HtmlPreview
             html={report.html}
             label={t('reports.preview.label', { title })}

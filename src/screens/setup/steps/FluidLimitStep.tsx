@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { FluidLimitField, useFluidLimitEditor } from '../../../components/profile/FluidLimitField';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Text } from '../../../components/Text';
+import { useIsStacked } from '../../../components/theme';
 import { selectMeasures } from '../../../domain/profile/profile';
 import { formatMeasureValue, getUnitLabel } from '../../../i18n/format';
 import { FormStep } from '../components/FormStep';
@@ -15,6 +16,7 @@ import type { StepProps } from '../step';
 
 export function FluidLimitStep(step: StepProps): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const { units = 'metric', keepDrinksInMl, fluidLimitMl } = step.draft;
   const { drink } = selectMeasures({ units, keepDrinksInMl });
   const editor = useFluidLimitEditor(drink, fluidLimitMl);
@@ -31,7 +33,7 @@ export function FluidLimitStep(step: StepProps): ReactElement {
         <View aria-hidden className="-mb-3 items-center pt-2">
           <ProgressRing
             arcDegrees={270}
-            size={192}
+            size={isStacked ? 232 : 192}
             strokeWidth={16}
             fraction={hasLimit ? 1 : 0}
             color="accent"

@@ -11,14 +11,21 @@ import { CenterCard } from './CenterCard';
 export function TransplantCallScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <PageLayout title={t('transplant.call.title')} subtitle={t('transplant.call.subtitle')}>
+    <PageLayout
+      title={t('transplant.call.title')}
+      subtitle={t('transplant.call.subtitle')}
+      secondColumn={
+        <>
+          <HospitalBag />
+          <Text variant="secondary" className="px-1.5">
+            {t('transplant.call.advice')}
+          </Text>
+        </>
+      }
+    >
       <CenterCard />
       <SectionHeader title={t('transplant.call.mayAsk')} />
       <CallFacts />
-      <HospitalBag />
-      <Text variant="secondary" className="px-1.5">
-        {t('transplant.call.advice')}
-      </Text>
     </PageLayout>
   );
 }

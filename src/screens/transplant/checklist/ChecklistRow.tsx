@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeletableRow } from '../../../components/DeletableRow';
 import { StatusPill } from '../../../components/StatusPill';
+import { useIsStacked } from '../../../components/theme';
 import { useToday } from '../../../contexts/useQuery';
 import { isCurrent, type ChecklistEntry } from '../../../domain/transplant/checklist';
 import { CheckButton } from './CheckButton';
@@ -19,23 +20,28 @@ interface ChecklistRowProps {
 export function ChecklistRow({ entry, isSelected, onPress }: ChecklistRowProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isStacked = useIsStacked();
   const { setChecked, deleteItem } = useChecklistActions();
   const { item, status } = entry;
   const statusLabel = t(`checklist.status.${status}`);
   const isChecked = isCurrent(status);
   const hasPill = status !== 'toDo' && status !== 'current';
+  const checkButton = (
+    <CheckButton
+      label={t('checklist.checkbox', { title: item.title })}
+      text={isStacked ? t('checklist.checkboxText') : undefined}
+      isChecked={isChecked}
+      onPress={() => setChecked(item, !isChecked)}
+    />
+  );
 
   return (
     <DeletableRow
       title={item.title}
       subtitle={formatRowSubtitle(entry, today)}
-      leading={
-        <CheckButton
-          label={t('checklist.checkbox', { title: item.title })}
-          isChecked={isChecked}
-          onPress={() => setChecked(item, !isChecked)}
-        />
-      }
+      // With large text, a long test name needs the row's full width.
+      leading={!isStacked && checkButton}
+      action={isStacked && checkButton}
       value={hasPill && <StatusPill {...STATUS_STYLES[status]} label={statusLabel} />}
       spokenValue={statusLabel}
       hasChevron={!hasPill}

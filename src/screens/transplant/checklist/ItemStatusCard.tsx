@@ -51,7 +51,6 @@ function CompletionButtons({ entry: { item, status } }: { entry: ChecklistEntry 
   return (
     <View className="gap-2">
       <Button
-        size="large"
         tone="success"
         icon={Check}
         requiresWrite

@@ -17,7 +17,7 @@ export function HoldDetails({ hold = {} }: { hold: Hold | undefined }): ReactEle
 
   if (details.length === 0) return null;
   return (
-    <View className="gap-2.5 rounded-2xl bg-inset px-3.5 py-3">
+    <View className="gap-2.5 rounded-2xl border border-separator bg-surface px-3.5 py-3">
       {details.map(({ label, value }) => (
         <View key={label} accessible>
           <Text variant="secondary">{label}</Text>

@@ -60,7 +60,18 @@ export function ListingScreen(): ReactElement {
   const listing = useQuery(getListing);
 
   return (
-    <PageLayout title={t('transplant.listing.title')} subtitle={t('transplant.listing.subtitle')}>
+    <PageLayout
+      title={t('transplant.listing.title')}
+      subtitle={t('transplant.listing.subtitle')}
+      secondColumn={
+        <>
+          <SectionHeader title={t('transplant.listing.timeline')} />
+          <ListingTimeline />
+          <SectionHeader title={t('transplant.listing.details')} />
+          <DetailRows />
+        </>
+      }
+    >
       <TintedCard tone={LISTING_STATUS_STYLES[listing.status].tone}>
         <StatusHeading listing={listing} />
         <Text>{t(`transplant.status.${listing.status}.description`)}</Text>
@@ -72,10 +83,6 @@ export function ListingScreen(): ReactElement {
         />
       </TintedCard>
       {listing.period && <WaitingTimeSection waitingTime={listing.waitingTime} />}
-      <SectionHeader title={t('transplant.listing.timeline')} />
-      <ListingTimeline />
-      <SectionHeader title={t('transplant.listing.details')} />
-      <DetailRows />
     </PageLayout>
   );
 }

@@ -1,10 +1,12 @@
+import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/Card';
 import { DeletableRow } from '../../../components/DeletableRow';
 import { LISTING_STATUS_STYLES } from '../../../components/ListingStatusPill';
-import { Text } from '../../../components/Text';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
 import { useIsStacked } from '../../../components/theme';
 import { useNavigator } from '../../../contexts/navigator';
 import { useQuery } from '../../../contexts/useQuery';
@@ -23,9 +25,14 @@ export function ListingTimeline(): ReactElement {
 
   if (changes.length === 0) {
     return (
-      <Card>
-        <Text tone="muted">{t('transplant.listing.emptyTimeline')}</Text>
-      </Card>
+      <RowGroup>
+        <Row
+          icon={History}
+          tone="muted"
+          title={t('transplant.listing.emptyTimelineTitle')}
+          subtitle={t('transplant.listing.emptyTimeline')}
+        />
+      </RowGroup>
     );
   }
 

@@ -6,6 +6,7 @@ import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { createNoteInput } from '../../../components/forms/inputSchemas';
 import { TextField } from '../../../components/forms/TextField';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
+import { useIsStacked } from '../../../components/theme';
 import { useQuery } from '../../../contexts/useQuery';
 import { useWrite } from '../../../contexts/useWrite';
 import { BLOOD_TYPES } from '../../../domain/profile/profile';
@@ -15,6 +16,7 @@ import { findProfile, updateProfile } from '../../../services/profile.service';
 
 export function MedicalDetailsSheet(): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const runWrite = useWrite();
   const profile = useQuery(findProfile);
   const allergiesLabel = t('transplant.medical.allergies');
@@ -43,7 +45,7 @@ export function MedicalDetailsSheet(): ReactElement {
           value: bloodType,
           label: bloodType.replace('-', '−'),
           accessibleName: formatBloodType(bloodType),
-          className: 'min-w-1/5',
+          className: isStacked ? 'basis-2/5' : 'basis-1/5',
         }))}
         isClearable
       />

@@ -11,7 +11,7 @@ import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
-import { useIsStacked, useIsTablet } from '../../../components/theme';
+import { useIsStacked } from '../../../components/theme';
 import { useNavigator } from '../../../contexts/navigator';
 import { useQuery } from '../../../contexts/useQuery';
 import { hasListingEnded, type ListingStatus } from '../../../domain/transplant/listing';
@@ -79,41 +79,40 @@ function LinkRows({ status }: { status: ListingStatus }): ReactElement {
 
 export function TransplantScreen(): ReactElement {
   const { t } = useTranslation();
-  const isTablet = useIsTablet();
   const isStacked = useIsStacked();
   const listing = useQuery(getListing);
   const { centerName } = useQuery(getTransplant);
   const { status, currentChange } = listing;
-  const columnClasses = isTablet ? 'flex-1 gap-3' : 'gap-3';
 
   return (
-    <PageLayout title={t('transplant.title')} subtitle={centerName} isWide={isTablet}>
-      <LapsedBanner />
-      <View className={isTablet ? 'flex-row items-start gap-3' : 'gap-3'}>
-        <View className={columnClasses}>
-          {currentChange && status !== 'notStarted' ? (
-            <StatusHero listing={listing} change={currentChange} />
-          ) : (
-            <TransplantPath />
-          )}
-          {status === 'transplanted' && <ReviewSection />}
-          {hasListingEnded(status) && (
-            <RowGroup>
-              <StopRemindersToggle />
-            </RowGroup>
-          )}
-          <NotificationBanner />
-          <AttentionSection status={status} />
-        </View>
-        <View className={columnClasses}>
+    <PageLayout
+      title={t('transplant.title')}
+      subtitle={centerName}
+      secondColumn={
+        <>
           <View className={isStacked ? 'gap-3' : 'flex-row gap-3'}>
             <ChecklistTile />
             <PraTile />
           </View>
           <CoordinatorCard />
           <LinkRows status={status} />
-        </View>
-      </View>
+        </>
+      }
+    >
+      <LapsedBanner />
+      {currentChange && status !== 'notStarted' ? (
+        <StatusHero listing={listing} change={currentChange} />
+      ) : (
+        <TransplantPath />
+      )}
+      {status === 'transplanted' && <ReviewSection />}
+      {hasListingEnded(status) && (
+        <RowGroup>
+          <StopRemindersToggle />
+        </RowGroup>
+      )}
+      <NotificationBanner />
+      <AttentionSection status={status} />
     </PageLayout>
   );
 }

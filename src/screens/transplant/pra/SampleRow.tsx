@@ -42,6 +42,7 @@ export function SampleRow({ opensSamples = true }: { opensSamples?: boolean }): 
       title={t('pra.sample.title')}
       subtitle={describeStatus()}
       onPress={opensSamples ? () => navigator.open('Samples') : undefined}
+      isActionWide
       action={renderAction()}
     />
   );

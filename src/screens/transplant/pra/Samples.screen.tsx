@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Plus from 'lucide-react-native/icons/plus';
+import Send from 'lucide-react-native/icons/send';
 import TestTube from 'lucide-react-native/icons/test-tube';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,6 +34,8 @@ function SentDateRow({ sample }: { sample: AntibodySample }): ReactElement {
   const deleteWithUndo = useDeleteRecord();
   return (
     <DeletableRow
+      icon={Send}
+      tone="labs"
       title={formatDate(sample.sentOn)}
       requiresWrite
       onPress={() => navigator.open('Sample', { sampleId: sample.id })}
