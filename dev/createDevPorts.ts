@@ -4,7 +4,7 @@ import { SystemClock } from '../src/adapters/SystemClock';
 import { SystemDateTimePicker } from '../src/adapters/SystemDateTimePicker';
 import { storeSubscriptionValue } from '../src/services/entitlement.service';
 import { registerHandlers } from '../src/services/registerHandlers';
-import { getRuntime } from '../src/services/runtime';
+import { findRuntime } from '../src/services/runtime';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { LocalStorageKeyValueStore } from './browser/LocalStorageKeyValueStore';
 import { createFakePorts, type FakePorts } from './fakes';
@@ -19,6 +19,12 @@ import { WebViewHtmlPreview } from '../src/adapters/WebViewHtmlPreview';
 import { BundledTestInfo } from '../src/adapters/BundledTestInfo';
 
 export const IS_BROWSER = Platform.OS === 'web';
+
+/** The fake store forgets a purchase on reload, so it starts from the cached subscription. */
+function restoreSubscription(ports: FakePorts): void {
+  const subscription = findRuntime(ports)?.deviceState.get(storeSubscriptionValue);
+  ports.billing.isSubscribed = subscription?.isSubscribed ?? false;
+}
 
 /** A scenario is held in memory. With none, the browser keeps its data in local storage. */
 export function createDevPorts({ scenario, entitlement, units }: PreviewOptions): FakePorts {
@@ -39,8 +45,7 @@ export function createDevPorts({ scenario, entitlement, units }: PreviewOptions)
 
   if (scenario) loadScenario(ports, SCENARIOS[scenario], { entitlement, units });
   else if (entitlement) setEntitlement(ports, entitlement);
-  // The fake store forgets a purchase on reload, so it starts from the cached subscription.
-  else ports.billing.isSubscribed = getRuntime(ports).deviceState.get(storeSubscriptionValue).isSubscribed;
+  else restoreSubscription(ports);
 
   registerHandlers(ports);
   return ports;

@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
 
-import { openPreview, pressControl } from './support/preview';
+import { openPreview, pressControl, pressPanelButton } from './support/preview';
 
 test('a weight from a scale appears in Vitals', async ({ page }) => {
   await openPreview(page, { path: '/settings/health', scenario: 'new-patient', panel: 'on' });
   await pressControl(page, 'Weight from a scale', 'switch');
-  for (const label of ['Developer panel', 'Scale 72.4 kg', 'Close panel']) await pressControl(page, label);
+  await pressPanelButton(page, 'Health samples', 'Scale 72.4 kg');
   await pressControl(page, 'Vitals', 'tab');
   await expect(page.getByText('72.4').filter({ visible: true }).first()).toBeVisible();
 });

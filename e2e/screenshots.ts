@@ -1,6 +1,7 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { listScreenStates, openScreenState } from './support/screenStates';
+import { listTextLayoutFaults } from './support/textLayout';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const LAYOUT_DELAY_MS = 500;
@@ -46,6 +47,7 @@ for (const state of listScreenStates()) {
         await applyVariant(page, variant);
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${state.name}.${variant.name}.png` });
+        expect.soft(await listTextLayoutFaults(page), variant.name).toEqual([]);
       }
     });
   }

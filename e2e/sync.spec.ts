@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
 import { SAMPLE_RECOVERY_CODE } from '../dev/scenarios/sync';
-import { openPreview, pressControl, typeText } from './support/preview';
+import { openPreview, pressControl, pressPanelButton, typeText } from './support/preview';
 import { answerSetup } from './support/setup';
-import { pressPanelButton, submitSyncAccount } from './support/sync';
+import { submitSyncAccount } from './support/sync';
 
 const PATHS = [
   '/fluid',

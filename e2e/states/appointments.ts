@@ -1,19 +1,9 @@
-import type { Page } from '@playwright/test';
-
-import { pickDateTime, pressControl } from '../support/preview';
+import { pickDateTime, pressControl, pressPanelButton } from '../support/preview';
 import type { ScreenState } from '../support/screenStates';
 
 const list = { path: '/appointments', scenario: 'clinic-hd' } as const;
 const treatment = { ...list, path: '/appointments/detail/treatment.2027-01-15' };
 const form = { ...list, path: '/appointments/new' };
-
-async function setCalendarState(page: Page, choices: Record<string, string>) {
-  await pressControl(page, 'Developer panel');
-  for (const [name, value] of Object.entries(choices)) {
-    await page.getByRole('group', { name }).getByText(value, { exact: true }).click();
-  }
-  await pressControl(page, 'Close panel');
-}
 
 export const states: ScreenState[] = [
   { name: 'appointments', ...list },
@@ -58,7 +48,7 @@ export const states: ScreenState[] = [
     ...list,
     panel: 'on',
     prepare: async (page) => {
-      await setCalendarState(page, { 'Calendar access': 'denied' });
+      await pressPanelButton(page, 'Calendar access', 'denied');
       await pressControl(page, 'Add appointment');
       await pressControl(page, 'None', 'radio');
       await pressControl(page, 'Open Settings');
@@ -70,7 +60,7 @@ export const states: ScreenState[] = [
     scenario: 'new-patient',
     panel: 'on',
     prepare: async (page) => {
-      await setCalendarState(page, { 'Calendar account': 'missing' });
+      await pressPanelButton(page, 'Calendar account', 'missing');
       await pressControl(page, 'Add appointment');
       await pressControl(page, 'None', 'radio');
       await pressControl(page, 'Add to my calendar', 'switch');

@@ -1,5 +1,5 @@
 import { chooseRestoreFile, downloadExport } from '../support/backup';
-import { pressControl } from '../support/preview';
+import { pressControl, pressPanelButton } from '../support/preview';
 import type { ScreenState } from '../support/screenStates';
 
 const EXPORT_FIXTURE = { path: 'test/fixtures/v1/export.json' };
@@ -41,5 +41,21 @@ export const states: ScreenState[] = [
   {
     name: 'backup-restore-invalid',
     prepare: (page) => chooseRestoreFile(page, { text: JSON.stringify(INVALID_EXPORT) }),
+  },
+  {
+    name: 'backup-export-failed',
+    path: '/settings',
+    scenario: 'new-patient',
+    panel: 'on',
+    prepare: async (page) => {
+      await pressPanelButton(page, 'Files and sharing', 'fail');
+      await pressControl(page, 'Export data');
+    },
+  },
+  {
+    name: 'backup-export-progress',
+    path: '/settings',
+    scenario: 'five-years',
+    prepare: (page) => pressControl(page, 'Export data'),
   },
 ];

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressControl, typeText } from '../support/preview';
+import { pressControl, pressPanelButton, typeText } from '../support/preview';
 import type { ScreenState } from '../support/screenStates';
 
 const careTeam = { path: '/care-team', scenario: 'pd-manual' } as const;
@@ -44,9 +44,7 @@ export const states: ScreenState[] = [
     ...nurse,
     panel: 'on',
     prepare: async (page) => {
-      await pressControl(page, 'Developer panel');
-      await page.getByRole('group', { name: 'Phone, mail and maps apps' }).getByText('missing').click();
-      await pressControl(page, 'Close panel');
+      await pressPanelButton(page, 'Phone, mail and maps apps', 'missing');
       await pressControl(page, 'Call');
     },
   },

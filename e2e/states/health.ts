@@ -1,18 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { pressControl } from '../support/preview';
+import { pressControl, pressPanelButton } from '../support/preview';
 import type { ScreenState } from '../support/screenStates';
 
 const HEALTH_PAGE = { path: '/settings/health', scenario: 'new-patient' } as const;
-
-/** Presses buttons of the developer panel, given as `[section, button]`. */
-async function configureFake(page: Page, ...choices: [string, string][]) {
-  await pressControl(page, 'Developer panel');
-  for (const [section, name] of choices) {
-    await page.getByRole('group', { name: section }).getByRole('button', { name, exact: true }).click();
-  }
-  await pressControl(page, 'Close panel');
-}
 
 async function turnOn(page: Page, ...labels: string[]) {
   for (const label of labels) await pressControl(page, label, 'switch');
@@ -33,7 +24,7 @@ export const states: ScreenState[] = [
     ...HEALTH_PAGE,
     panel: 'on',
     prepare: async (page) => {
-      await configureFake(page, ['Health permission', 'refuse']);
+      await pressPanelButton(page, 'Health permission', 'refuse');
       await turnOn(page, 'Blood pressure');
       await page.getByText('Not allowed', { exact: true }).scrollIntoViewIfNeeded();
     },
@@ -44,7 +35,8 @@ export const states: ScreenState[] = [
     panel: 'on',
     prepare: async (page) => {
       await turnOn(page, 'Weight from a scale');
-      await configureFake(page, ['Health samples', 'Scale 4.2 kg'], ['Health calls', 'time out']);
+      await pressPanelButton(page, 'Health samples', 'Scale 4.2 kg');
+      await pressPanelButton(page, 'Health calls', 'time out');
       await page.getByText('Sharing is delayed', { exact: true }).scrollIntoViewIfNeeded();
     },
   },
@@ -58,13 +50,15 @@ export const states: ScreenState[] = [
     name: 'health-needs-install',
     ...HEALTH_PAGE,
     panel: 'on',
-    prepare: (page) =>
-      configureFake(page, ['Health platform', 'healthConnect'], ['Health availability', 'needsInstall']),
+    prepare: async (page) => {
+      await pressPanelButton(page, 'Health platform', 'healthConnect');
+      await pressPanelButton(page, 'Health availability', 'needsInstall');
+    },
   },
   {
     name: 'health-unavailable',
     ...HEALTH_PAGE,
     panel: 'on',
-    prepare: (page) => configureFake(page, ['Health availability', 'unavailable']),
+    prepare: (page) => pressPanelButton(page, 'Health availability', 'unavailable'),
   },
 ];

@@ -75,4 +75,11 @@ export const states: ScreenState[] = [
       await pressControl(page, 'Create your own test');
     },
   },
+  { name: 'labs-result-form', ...DETAIL, prepare: (page) => pressControl(page, /^Jan 5, 2027/) },
+  {
+    name: 'labs-search-no-match',
+    path: '/labs',
+    scenario: 'pd-manual',
+    prepare: (page) => typeText(page, 'Search tests', 'zinc'),
+  },
 ];

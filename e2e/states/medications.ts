@@ -57,4 +57,12 @@ export const states: ScreenState[] = [
       await page.getByRole('textbox', { name: 'Note' }).scrollIntoViewIfNeeded();
     },
   },
+  {
+    name: 'meds-history-by-medication',
+    ...MEDS,
+    prepare: async (page) => {
+      await pressControl(page, 'History', 'radio');
+      await pressControl(page, 'By medication', 'radio');
+    },
+  },
 ];

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { pressControl } from '../support/preview';
+import { pressControl, pressPanelButton } from '../support/preview';
 import type { ScreenState } from '../support/screenStates';
-import { pressPanelButton } from '../support/sync';
 
 const LAPSED = { scenario: 'new-patient', entitlement: 'lapsed' } as const;
 

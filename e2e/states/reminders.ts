@@ -1,6 +1,5 @@
-import { pressControl } from '../support/preview';
+import { pressControl, pressPanelButton } from '../support/preview';
 import type { ScreenState } from '../support/screenStates';
-import { pressPanelButton } from '../support/sync';
 
 const DIALYSIS_PATH = '/reminders/dialysis';
 

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { SAMPLE_RECOVERY_CODE } from '../../dev/scenarios/sync';
-import { pressControl, typeText } from '../support/preview';
+import { pressControl, pressPanelButton, typeText } from '../support/preview';
 import type { ScreenState } from '../support/screenStates';
-import { pressPanelButton, submitSyncAccount, turnOnSync } from '../support/sync';
+import { submitSyncAccount, turnOnSync } from '../support/sync';
 
 const SYNC_PAGE = { scenario: 'new-patient', path: '/settings/sync' } as const;
 const WITH_PANEL = { panel: undefined };
@@ -57,6 +57,14 @@ export const states: ScreenState[] = [
       await typeText(page, 'Recovery code', SAMPLE_RECOVERY_CODE);
       await pressPanelButton(page, 'Sync connection', 'unreachable');
       await pressControl(page, 'Start syncing');
+    },
+  },
+  {
+    name: 'sync-recovery-code',
+    ...SYNC_PAGE,
+    prepare: async (page) => {
+      await turnOnSync(page);
+      await pressControl(page, /^Recovery code/);
     },
   },
 ];

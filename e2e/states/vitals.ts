@@ -80,4 +80,5 @@ export const states: ScreenState[] = [
     scenario: 'pd-manual',
     prepare: (page) => pressControl(page, 'Set target weight'),
   },
+  { name: 'vitals-target-empty', path: '/vitals/target', scenario: 'new-patient' },
 ];

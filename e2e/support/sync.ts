@@ -17,10 +17,3 @@ export async function turnOnSync(page: Page) {
   await pressControl(page, 'Turn on sync');
   await page.getByRole('heading', { name: 'Up to date' }).waitFor();
 }
-
-/** Presses a button of the developer panel, which the preview must have been opened with. */
-export async function pressPanelButton(page: Page, sectionName: string | RegExp, name: string) {
-  await pressControl(page, 'Developer panel');
-  await page.getByRole('group', { name: sectionName }).getByRole('button', { name }).click();
-  await pressControl(page, 'Close panel');
-}
