@@ -1,8 +1,8 @@
 const { readdirSync } = require('node:fs');
 
+const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
-const { defineConfig } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
 /** A directory of `src/` imports only from its own tier and the tiers after it. */
@@ -62,6 +62,7 @@ module.exports = defineConfig([
   {
     rules: {
       'no-restricted-imports': ['error', { paths: BARRELS }],
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       // The type checker covers these, and they parse all of node_modules.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -1,22 +1,22 @@
 import { Platform } from 'react-native';
 
+import { BundledTestInfo } from '../src/adapters/BundledTestInfo';
 import { SystemClock } from '../src/adapters/SystemClock';
 import { SystemDateTimePicker } from '../src/adapters/SystemDateTimePicker';
+import { WebViewHtmlPreview } from '../src/adapters/WebViewHtmlPreview';
 import { storeSubscriptionValue } from '../src/services/entitlement.service';
 import { registerHandlers } from '../src/services/registerHandlers';
 import { findRuntime } from '../src/services/runtime';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
+import { BrowserFileSharing } from './browser/BrowserFileSharing';
+import { BrowserHtmlPreview } from './browser/BrowserHtmlPreview';
+import { BrowserPdfPrinter } from './browser/BrowserPdfPrinter';
 import { LocalStorageKeyValueStore } from './browser/LocalStorageKeyValueStore';
 import { createFakePorts, type FakePorts } from './fakes';
 import { InMemoryKeyValueStore } from './fakes/InMemoryKeyValueStore';
 import type { PreviewOptions } from './previewOptions';
 import { loadScenario, SCENARIOS } from './scenarios';
 import { setEntitlement } from './scenarios/entitlement';
-import { BrowserHtmlPreview } from './browser/BrowserHtmlPreview';
-import { BrowserFileSharing } from './browser/BrowserFileSharing';
-import { BrowserPdfPrinter } from './browser/BrowserPdfPrinter';
-import { WebViewHtmlPreview } from '../src/adapters/WebViewHtmlPreview';
-import { BundledTestInfo } from '../src/adapters/BundledTestInfo';
 
 export const IS_BROWSER = Platform.OS === 'web';
 

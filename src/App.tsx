@@ -11,8 +11,8 @@ import { useUniwind } from 'uniwind';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { RuntimeContext } from './contexts/runtime';
-import { useAppLifecycle } from './contexts/useAppLifecycle';
 import { useAppliedAppearance } from './contexts/useAppliedAppearance';
+import { useAppLifecycle } from './contexts/useAppLifecycle';
 import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Ports } from './ports';

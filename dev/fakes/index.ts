@@ -1,22 +1,22 @@
 import type { Ports } from '../../src/ports';
 import type { Clock } from '../../src/ports/Clock';
 import { FakeBilling } from './FakeBilling';
+import { FakeCalendar } from './FakeCalendar';
+import { FakeCipher } from './FakeCipher';
 import { FakeDevice } from './FakeDevice';
+import { FakeFileSharing } from './FakeFileSharing';
 import { FakeHaptics } from './FakeHaptics';
+import { FakeHealthPlatform } from './FakeHealthPlatform';
 import { FakeIdGenerator } from './FakeIdGenerator';
 import { FakeLinkOpener } from './FakeLinkOpener';
 import { FakeNotifications } from './FakeNotifications';
-import { InMemoryKeyValueStore } from './InMemoryKeyValueStore';
-import { FakeCalendar } from './FakeCalendar';
-import { FakeTestInfo } from './FakeTestInfo';
-import { FakeFileSharing } from './FakeFileSharing';
 import { FakePdfPrinter } from './FakePdfPrinter';
-import { FakeSecretStore } from './FakeSecretStore';
-import { FakeCipher } from './FakeCipher';
 import { FakeRemoteStorage } from './FakeRemoteStorage';
-import { FakeHealthPlatform } from './FakeHealthPlatform';
-import { FakeWidgetHost } from './FakeWidgetHost';
+import { FakeSecretStore } from './FakeSecretStore';
+import { FakeTestInfo } from './FakeTestInfo';
 import { FakeWatchConnection } from './FakeWatchConnection';
+import { FakeWidgetHost } from './FakeWidgetHost';
+import { InMemoryKeyValueStore } from './InMemoryKeyValueStore';
 
 export interface FakePorts<ClockType extends Clock = Clock> extends Ports {
   billing: FakeBilling;

@@ -9,13 +9,13 @@ import { SCENARIO_NAMES } from '../previewOptions';
 import type { ScenarioName } from '../scenarios';
 import { ENTITLEMENT_STATES, setEntitlement } from '../scenarios/entitlement';
 import { BillingControls } from './BillingControls';
+import { CalendarControls } from './CalendarControls';
 import { PanelButton, PanelChoice, PanelSection, type PanelProps } from './controls';
+import { FileControls } from './FileControls';
+import { HealthControls } from './HealthControls';
 import { LinkControls } from './LinkControls';
 import { NotificationControls } from './NotificationControls';
-import { CalendarControls } from './CalendarControls';
-import { FileControls } from './FileControls';
 import { SyncControls } from './SyncControls';
-import { HealthControls } from './HealthControls';
 import { WatchControls } from './WatchControls';
 
 interface DeveloperPanelProps extends PanelProps {

@@ -5,19 +5,19 @@ import { getNow, getToday } from '../../src/services/clock.service';
 import { completeSetup } from '../../src/services/profile.service';
 import { getRuntime } from '../../src/services/runtime';
 import type { FakePorts } from '../fakes';
+import { seedAppointments } from './appointments';
 import { seedCareTeam } from './careTeam';
 import { seedChecklist } from './checklist';
 import { seedDialysis } from './dialysis';
 import { setEntitlement, type EntitlementState } from './entitlement';
 import { seedFluid } from './fluid';
+import { seedLabs } from './labs';
+import { seedMedications } from './medications';
 import { seedPra } from './pra';
 import { seedReminders } from './reminders';
 import type { Scenario } from './scenario';
 import { seedTransplant } from './transplant';
-import { seedMedications } from './medications';
-import { seedAppointments } from './appointments';
 import { seedVitals } from './vitals';
-import { seedLabs } from './labs';
 
 export interface ScenarioShape {
   modality: DialysisKind;

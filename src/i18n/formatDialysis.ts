@@ -2,8 +2,8 @@ import { ACCESS_SITE_PRESETS, getEffluentAlert, type SessionDraft } from '../dom
 import { calculateUfMl, calculateWeightLossKg } from '../domain/dialysis/ultrafiltration';
 import { formatNumber, formatSignedNumber } from '../lib/formatNumbers';
 import type { Measure } from '../lib/measures';
-import { t } from '.';
 import { formatDuration, formatMeasure } from './format';
+import { t } from '.';
 
 /** Joins the parts that are present: "5 cycles, 8 h". */
 export function joinParts(parts: readonly (string | undefined)[]): string {

@@ -10,8 +10,8 @@ import {
 import type { Stock } from '../domain/medications/stock';
 import { formatClockTime } from '../lib/formatDates';
 import { formatNumber } from '../lib/formatNumbers';
-import { t } from '.';
 import { formatWeekdays } from './format';
+import { t } from '.';
 
 const FRACTION_GLYPHS: Partial<Record<number, string>> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 

@@ -2,8 +2,8 @@ import type { BloodPressure, Symptom } from '../domain/vitals/reading';
 import { isStandardSymptom } from '../domain/vitals/symptoms';
 import { formatNumber, roundToDecimals } from '../lib/formatNumbers';
 import type { Measure } from '../lib/measures';
-import { t } from '.';
 import { formatMeasure } from './format';
+import { t } from '.';
 
 const SEVERITY_KEYS = ['mild', 'moderate', 'severe'] as const;
 

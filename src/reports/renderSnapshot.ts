@@ -10,6 +10,7 @@ import { toCalendarDate, type CalendarDate, type Instant } from '../lib/dates';
 import { formatDate, formatShortDate } from '../lib/formatDates';
 import { formatNumber } from '../lib/formatNumbers';
 import { MILLILITERS } from '../lib/measures';
+import { createFluidStatusCell, createWeightTile, hasFever } from './figures';
 import { renderDocument, type Report } from './kit/document';
 import type { Tile } from './kit/overview';
 import type { Paper } from './kit/paper';
@@ -24,7 +25,6 @@ import {
   formatDateAndTime,
 } from './panels';
 import type { SnapshotData } from './reportData';
-import { createFluidStatusCell, createWeightTile, hasFever } from './figures';
 
 function createFluidTile({ fluidToday: { totalMl, limitMl }, measures: { drink } }: SnapshotData): Tile {
   const status = getFluidStatus({ totalMl, limitMl });

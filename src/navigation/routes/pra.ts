@@ -1,8 +1,8 @@
 import { PraEntrySheet } from '../../screens/transplant/pra/PraEntry.sheet';
 import { PraHistoryScreen } from '../../screens/transplant/pra/PraHistory.screen';
 import { SampleSheet } from '../../screens/transplant/pra/Sample.sheet';
-import { SampleScheduleSheet } from '../../screens/transplant/pra/SampleSchedule.sheet';
 import { SamplesScreen } from '../../screens/transplant/pra/Samples.screen';
+import { SampleScheduleSheet } from '../../screens/transplant/pra/SampleSchedule.sheet';
 import type { RouteTable } from '../route';
 
 export const praRoutes = {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
-import { DeleteButton } from '../../components/DeleteButton';
 import { Card } from '../../components/Card';
+import { DeleteButton } from '../../components/DeleteButton';
 import { SafetyPrompt } from '../../components/SafetyPrompt';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';

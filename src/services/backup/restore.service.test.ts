@@ -1,3 +1,4 @@
+import { setEntitlement } from '../../../dev/scenarios/entitlement';
 import {
   createExportText,
   DRINK,
@@ -10,12 +11,11 @@ import {
 } from '../../../test/support/backup';
 import { createSampleRuntime } from '../../../test/support/createSampleRuntime';
 import { createTestRuntime, restartRuntime } from '../../../test/support/createTestRuntime';
-import { setEntitlement } from '../../../dev/scenarios/entitlement';
 import { getEntitlement, trialStartValue, WriteLockedError } from '../entitlement.service';
 import { purgeDeletedHistory } from '../medications/deletedHistory.service';
 import { findProfile, isSetupComplete, updateProfile } from '../profile.service';
-import { reconcileReminders } from '../reminders/reminderReconciler';
 import { setDetailsShown } from '../reminders/reminderDetails.service';
+import { reconcileReminders } from '../reminders/reminderReconciler';
 import { purgeTombstones } from '../storage.service';
 import { isSyncEnabled } from '../sync/connection.service';
 import { applyRestore, canRestore } from './restore.service';

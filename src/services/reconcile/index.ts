@@ -1,18 +1,18 @@
 import { appointmentChangeReconciler } from '../appointments/appointmentChange';
+import { calendarReconciler } from '../appointments/calendarReconciler';
+import { temporaryFilesReconciler } from '../backup/temporaryFilesReconciler';
 import { billingReconciler } from '../billing/billingReconciler';
+import { healthReconciler } from '../health/healthReconciler';
 import { deletedHistoryReconciler } from '../medications/deletedHistory.service';
 import { reminderReconciler } from '../reminders/reminderReconciler';
 import type { Runtime } from '../runtime';
 import { tombstoneReconciler } from '../storage.service';
-import type { Reconciler } from './reconciler';
-import { runReconciler } from './runReconciler';
-import { calendarReconciler } from '../appointments/calendarReconciler';
 import { installationReconciler } from '../sync/installation.service';
 import { syncReconciler } from '../sync/syncReconciler';
-import { healthReconciler } from '../health/healthReconciler';
-import { widgetReconciler } from '../widgets/widgetReconciler';
 import { watchReconciler } from '../watch/watchReconciler';
-import { temporaryFilesReconciler } from '../backup/temporaryFilesReconciler';
+import { widgetReconciler } from '../widgets/widgetReconciler';
+import type { Reconciler } from './reconciler';
+import { runReconciler } from './runReconciler';
 
 export const RECONCILERS: readonly Reconciler[] = [
   billingReconciler,

@@ -1,5 +1,5 @@
-import { createTestRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
 import { setEntitlement } from '../../../dev/scenarios/entitlement';
+import { createTestRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
 import type { SessionDraft } from '../../domain/dialysis/session';
 import { WriteLockedError } from '../entitlement.service';
 import { addFluidEntry } from '../fluid.service';

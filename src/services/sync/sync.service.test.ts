@@ -1,3 +1,4 @@
+import { setEntitlement } from '../../../dev/scenarios/entitlement';
 import { restartRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
 import {
   connectDevice,
@@ -9,7 +10,6 @@ import {
   saveDrink,
   syncInOrder,
 } from '../../../test/support/syncDevices';
-import { setEntitlement } from '../../../dev/scenarios/entitlement';
 import { DAY_MS, MINUTE_MS } from '../../lib/dates';
 import { getFluidToday } from '../fluid.service';
 import { listAvailableLabTests, listStoredLabTests, prepareLabTest } from '../labs/labTests.service';

@@ -1,9 +1,9 @@
 import type { StoredRecord } from '../../domain/record';
-import type { Collection } from './defineCollection';
 import { appointmentsCollections } from './appointments';
 import { billingCollections } from './billing';
 import { careTeamCollections } from './careTeam';
 import { checklistCollections } from './checklist';
+import type { Collection } from './defineCollection';
 import { dialysisCollections } from './dialysis';
 import { fluidCollections } from './fluid';
 import { labsCollections } from './labs';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import type { PlanId } from '../../../domain/entitlement/plans';
 import { useRuntime } from '../../../contexts/runtime';
+import type { PlanId } from '../../../domain/entitlement/plans';
 import {
   openSubscriptionManagement,
   purchasePlan,

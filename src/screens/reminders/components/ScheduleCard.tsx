@@ -11,8 +11,8 @@ import { Text } from '../../../components/Text';
 import { TINT_CLASSES, useIsStacked } from '../../../components/theme';
 import { useNavigator } from '../../../contexts/navigator';
 import type { DialysisSchedule } from '../../../domain/reminders/dialysisSchedule';
-import { formatClockTime } from '../../../lib/formatDates';
 import { formatWeekdays } from '../../../i18n/format';
+import { formatClockTime } from '../../../lib/formatDates';
 import { REMINDER_APPEARANCE } from '../reminderAppearance';
 
 export function ScheduleCard({ schedule }: { schedule: DialysisSchedule }): ReactElement {

@@ -13,9 +13,9 @@ import { useRuntime } from '../../../contexts/runtime';
 import { useQuery } from '../../../contexts/useQuery';
 import { getCalendarAccess } from '../../../services/appointments/calendarAccess.service';
 import { hasMirrorFailed } from '../../../services/appointments/calendarReconciler';
+import { healthReconciler } from '../../../services/health/healthReconciler';
 import { isHealthSyncEnabled } from '../../../services/health/healthSettings.service';
 import { getReconcileFailure } from '../../../services/reconcile/runReconciler';
-import { healthReconciler } from '../../../services/health/healthReconciler';
 import { getSyncStatus } from '../../../services/sync/sync.service';
 
 /** While `hasFailed`, a warning replaces the row's icon and status. */

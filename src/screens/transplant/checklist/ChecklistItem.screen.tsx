@@ -3,8 +3,8 @@ import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/Button';
-import { DeleteButton } from '../../../components/DeleteButton';
 import { Card } from '../../../components/Card';
+import { DeleteButton } from '../../../components/DeleteButton';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { useNavigator } from '../../../contexts/navigator';

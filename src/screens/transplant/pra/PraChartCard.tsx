@@ -7,8 +7,8 @@ import { LineChart } from '../../../components/charts/LineChart';
 import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { PRA_PERCENT_BOUNDS, type PraEntry, type PraSummary } from '../../../domain/transplant/pra';
-import { formatDate } from '../../../lib/formatDates';
 import { describePraMeaning, formatPraPercent } from '../../../i18n/formatPra';
+import { formatDate } from '../../../lib/formatDates';
 import { toPraPoints } from './toPraPoints';
 
 interface PraChartCardProps {

@@ -12,10 +12,10 @@ import { useNavigator } from '../../../contexts/navigator';
 import { useQuery } from '../../../contexts/useQuery';
 import { useDeleteRecord } from '../../../contexts/useWrite';
 import { summarizePra, type PraEntry } from '../../../domain/transplant/pra';
+import { formatPraPercent } from '../../../i18n/formatPra';
 import { ListLayout } from '../../../layouts/List.layout';
 import { formatDate } from '../../../lib/formatDates';
 import { listPraEntries } from '../../../services/transplant/pra.service';
-import { formatPraPercent } from '../../../i18n/formatPra';
 import { PraChartCard } from './PraChartCard';
 import { SampleRow } from './SampleRow';
 

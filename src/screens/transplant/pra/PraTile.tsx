@@ -6,9 +6,9 @@ import { SummaryTile } from '../../../components/SummaryTile';
 import { useNavigator } from '../../../contexts/navigator';
 import { useQuery } from '../../../contexts/useQuery';
 import { summarizePra } from '../../../domain/transplant/pra';
+import { formatPraPercent } from '../../../i18n/formatPra';
 import { formatDate } from '../../../lib/formatDates';
 import { listPraEntries } from '../../../services/transplant/pra.service';
-import { formatPraPercent } from '../../../i18n/formatPra';
 import { toPraPoints } from './toPraPoints';
 
 /** The half-width tile of the Transplant overview. */
