@@ -6,6 +6,7 @@ import { getToday } from '../services/clock.service';
 import { getMeasures } from '../services/profile.service';
 import { getRecord, type CollectionName, type RecordOf } from '../services/records.service';
 import type { Runtime } from '../services/runtime';
+import { useSubscribeToChanges } from './queryPause';
 import { useRuntime } from './runtime';
 
 function createSnapshotReader<Value>(runtime: Runtime, read: () => Value): () => Value {
@@ -31,7 +32,7 @@ export function useQuery<Args extends unknown[], Value>(
     // eslint-disable-next-line react-hooks/exhaustive-deps -- argsJson represents args
     [runtime, query, argsJson],
   );
-  return useSyncExternalStore(runtime.changes.subscribe, getSnapshot);
+  return useSyncExternalStore(useSubscribeToChanges(), getSnapshot);
 }
 
 export function useRecord<Name extends CollectionName>(

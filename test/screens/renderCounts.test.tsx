@@ -3,10 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { Row } from '../../src/components/Row';
 import { ToastHost } from '../../src/components/ToastHost';
+import { getRangeEndingOn } from '../../src/lib/dates';
 import { FluidCard } from '../../src/screens/home/components/FluidCard';
+import { getToday } from '../../src/services/clock.service';
 import { createTestRuntime } from '../support/createTestRuntime';
 import { getControl, renderVisit, type Visit } from '../support/navigation';
-import { advanceTimers, renderApp } from '../support/renderApp';
+import { advanceTimers, pressControl, renderApp } from '../support/renderApp';
 
 type Element = typeof screen.root;
 
@@ -54,6 +56,30 @@ it.each([
   expect(
     changedElements.filter((element) => !expectedElements.includes(element)).map(getComponentName),
   ).toEqual([]);
+});
+
+describe('a hidden tab', () => {
+  async function openDoseHistoryThenHome() {
+    const runtime = createTestRuntime({ scenario: 'pd-manual' });
+    await renderVisit(runtime, { route: 'Meds', steps: ['History'] });
+    await pressControl('Home', 'tab');
+    return runtime;
+  }
+
+  it('runs no query when its records change', async () => {
+    const runtime = await openDoseHistoryThenHome();
+    const listRecords = jest.spyOn(runtime.records, 'list');
+    await pressControl(/^Mark taken/);
+    const historyQuery = expect.objectContaining({ from: getRangeEndingOn(getToday(runtime), 30).start });
+    expect(listRecords).not.toHaveBeenCalledWith('doseEvent', historyQuery);
+  });
+
+  it('shows the change when it is selected again', async () => {
+    await openDoseHistoryThenHome();
+    await pressControl(/^Mark taken/);
+    await pressControl('Meds', 'tab');
+    expect(screen.getByRole('button', { name: 'Today, 5 taken' })).toBeOnTheScreen();
+  });
 });
 
 it.each<Visit>([
