@@ -1,14 +1,16 @@
 import type { Instant } from '../../lib/dates';
 import { roundToDecimals } from '../../lib/formatNumbers';
 import { isCorrection, type DoseEvent } from './dose';
-import { isAsNeeded, type Regimen } from './medication';
+import { isAsNeeded, type Medication, type Regimen } from './medication';
 
 export interface Stock {
   /** Never negative. */
   pillsLeft: number;
   /** Absent when the medication is inactive or taken as needed. */
   daysLeft?: number;
-  /** At or below the refill threshold, or at zero. */
+  /** The medication's refill threshold, or its default. */
+  refillAt: number;
+  /** At or below `refillAt`. */
   isLow: boolean;
   /** A lapsed period, in which doses could not be logged, ended after the last count. */
   needsRecount: boolean;
@@ -29,9 +31,21 @@ export function calculatePillsLeft(onHand: number, countedAt: Instant, events: I
   return roundToDecimals(pillsLeft, 2);
 }
 
-export function calculateDaysLeft(regimen: Regimen, pillsLeft: number): number | undefined {
+/** Returns `undefined` for a regimen with no scheduled doses. */
+function calculateWeeklyQuantity(regimen: Regimen): number | undefined {
   const { active, perDose, times, days, interval } = regimen;
   if (!active || isAsNeeded(regimen) || days.length === 0) return undefined;
-  const cycleDayCount = 7 * (interval?.weeks ?? 1);
-  return Math.floor((pillsLeft * cycleDayCount) / (perDose * times.length * days.length));
+  return (perDose * times.length * days.length) / (interval?.weeks ?? 1);
+}
+
+export function calculateDaysLeft(regimen: Regimen, pillsLeft: number): number | undefined {
+  const weeklyQuantity = calculateWeeklyQuantity(regimen);
+  return weeklyQuantity === undefined
+    ? undefined
+    : Math.floor(roundToDecimals((pillsLeft * 7) / weeklyQuantity, 6));
+}
+
+/** The default is one week of scheduled doses, so that a blank field still warns before the pills run out. */
+export function getRefillThreshold(medication: Medication): number {
+  return medication.refillAt ?? Math.ceil(calculateWeeklyQuantity(medication) ?? 0);
 }

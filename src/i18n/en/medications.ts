@@ -152,6 +152,7 @@ export const medications = {
     onHandHint: 'Blank for no count',
     refillAt: 'Refill threshold',
     refillAtHint: 'Remind me at this many',
+    refillAtScheduledHint: 'Remind me at this many. Blank for a week’s supply',
     note: 'Note',
     noteHint: 'Such as “with food”',
     quarters: '{{label}} must be in whole pills, halves or quarters, such as 1, 0.5 or 1/4.',

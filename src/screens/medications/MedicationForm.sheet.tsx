@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NumberField } from '../../components/forms/NumberField';
 import { TextField } from '../../components/forms/TextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { useReminderPermission } from '../../components/reminders/useReminderPermission';
@@ -22,8 +21,8 @@ import {
   getInitialValues,
   type MedicationFormOutput,
 } from './form/medicationForm';
-import { PILL_DECIMALS } from './form/pillCountInput';
 import { ScheduleFields } from './form/ScheduleFields';
+import { StockFields } from './form/StockFields';
 
 function MedicationForm({ medication }: { medication: Medication | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -78,16 +77,7 @@ function MedicationForm({ medication }: { medication: Medication | undefined }):
       <View className="h-px bg-separator" />
       <ScheduleFields control={control} medId={medication?.id} />
       <View className="h-px bg-separator" />
-      {(['onHand', 'refillAt'] as const).map((name) => (
-        <NumberField
-          key={name}
-          control={control}
-          name={name}
-          label={t(`medications.form.${name}`)}
-          hint={t(`medications.form.${name}Hint`)}
-          decimals={PILL_DECIMALS}
-        />
-      ))}
+      <StockFields control={control} />
       <TextField
         control={control}
         name="note"

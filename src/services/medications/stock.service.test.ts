@@ -152,3 +152,21 @@ it('loses and doubles nothing when any write of logDoses fails and the call is r
     expect(getStock(restarted, restarted.records.get('medication', medId)!)?.pillsLeft).toBe(7);
   }
 });
+
+describe('the refill threshold', () => {
+  it.each([
+    [{ perDose: 2, times: THREE_TIMES }, 42],
+    [{ perDose: 0.5 }, 4],
+    [{ times: [] }, 0],
+    [{ refillAt: 0 }, 0],
+  ])('for %j is %d', (fields, expected) => {
+    expect(setUpMedication({ onHand: 100, ...fields }).readStock()?.refillAt).toBe(expected);
+  });
+
+  it('marks the stock as low with one week left when it is blank', () => {
+    const { logDose, readStock } = setUpMedication({ onHand: 8 });
+    expect(readStock()?.isLow).toBe(false);
+    logDose();
+    expect(readStock()?.isLow).toBe(true);
+  });
+});

@@ -1,6 +1,11 @@
 import type { DoseEvent } from '../../domain/medications/dose';
 import type { Medication } from '../../domain/medications/medication';
-import { calculateDaysLeft, calculatePillsLeft, type Stock } from '../../domain/medications/stock';
+import {
+  calculateDaysLeft,
+  calculatePillsLeft,
+  getRefillThreshold,
+  type Stock,
+} from '../../domain/medications/stock';
 import { addCalendarDays, toCalendarDate, type Instant } from '../../lib/dates';
 import { listLapsedPeriods } from '../billing/lapsedPeriods.service';
 import { getNow } from '../clock.service';
@@ -22,13 +27,15 @@ function iterateEventsAround(runtime: Runtime, medId: string, time: Instant): It
 
 /** Returns `undefined` when the medication's pills are not counted. */
 export function getStock(runtime: Runtime, medication: Medication): Stock | undefined {
-  const { id, onHand, countedAt, refillAt = 0 } = medication;
+  const { id, onHand, countedAt } = medication;
   if (onHand === undefined || countedAt === undefined) return undefined;
 
   const pillsLeft = calculatePillsLeft(onHand, countedAt, iterateEventsAround(runtime, id, countedAt));
+  const refillAt = getRefillThreshold(medication);
   return {
     pillsLeft,
     daysLeft: calculateDaysLeft(medication, pillsLeft),
+    refillAt,
     isLow: pillsLeft <= refillAt,
     needsRecount: listLapsedPeriods(runtime).some(({ endedAt }) => endedAt && endedAt > countedAt),
   };

@@ -18,11 +18,11 @@ import { formatPillCount } from '../../../i18n/formatMedications';
 export function StockCard({ medication, stock }: { medication: Medication; stock: Stock }): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { id: medId, onHand, refillAt } = medication;
-  const { pillsLeft, daysLeft, isLow, needsRecount } = stock;
+  const { id: medId, onHand } = medication;
+  const { pillsLeft, daysLeft, refillAt, isLow, needsRecount } = stock;
   const captions = [
     daysLeft !== undefined && pillsLeft > 0 && t('medications.stock.days', { count: daysLeft }),
-    refillAt !== undefined && t('medications.stock.threshold', { amount: formatPillCount(refillAt) }),
+    refillAt > 0 && t('medications.stock.threshold', { amount: formatPillCount(refillAt) }),
     needsRecount && t('medications.stock.recountMessage'),
   ].filter(Boolean);
 
