@@ -74,7 +74,7 @@ export function Row({
         </View>
         {value ? (
           <View
-            className={cn('flex-row items-center gap-2', isStacked ? 'max-w-full flex-wrap' : 'max-w-[58%]')}
+            className={cn('flex-row items-center gap-2', isStacked ? 'max-w-full flex-wrap' : 'max-w-[55%]')}
           >
             {typeof value === 'string' ? (
               <Text tone="muted" className={cn('shrink', !isStacked && 'text-right')}>

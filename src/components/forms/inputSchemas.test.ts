@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { FAHRENHEIT, FLUID_OUNCES, MILLILITERS, POUNDS } from '../../lib/measures';
-import { createMeasureInput, createTextInput, formatMeasureInput } from './inputSchemas';
+import { checkNumberInput, createMeasureInput, createTextInput, formatMeasureInput } from './inputSchemas';
 
 const WEIGHT_RULE = { label: 'Weight', measure: POUNDS, bounds: { min: 20, max: 300 } };
 const TEMPERATURE_RULE = { label: 'Temperature', measure: FAHRENHEIT, bounds: { min: 30, max: 45 } };
@@ -30,6 +30,12 @@ describe('createMeasureInput', () => {
   it('gives the bounds in the displayed unit', () => {
     const result = createMeasureInput(WEIGHT_RULE).safeParse('44');
     expect(result.error?.issues[0]?.message).toBe('Weight must be between 44.1 and 661.3 lb.');
+  });
+
+  it('names the unit when a volume is typed in liters', () => {
+    expect(checkNumberInput('2.4', { label: 'UF removed', unit: 'mL', min: 0, max: 6000 })).toEqual({
+      error: 'UF removed must be a whole number of mL.',
+    });
   });
 
   it('ignores the unit after a pasted number', () => {

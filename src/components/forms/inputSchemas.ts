@@ -37,7 +37,7 @@ export function checkNumberInput(text: string, rule: NumberRule): { value?: numb
       return { error: t('forms.errors.ambiguous', { label, text: text.trim() }) };
     case 'tooManyDecimals':
       return decimals === 0
-        ? { error: t('forms.errors.wholeNumber', { label }) }
+        ? { error: t(unit ? 'forms.errors.wholeUnits' : 'forms.errors.wholeNumber', { label, unit }) }
         : { error: t('forms.errors.tooManyDecimals', { label, count: decimals }) };
     case 'valid': {
       if (result.value >= min && result.value <= max) return { value: result.value };

@@ -110,7 +110,7 @@ export const dialysis = {
   home: {
     last: {
       pdManual: 'Last exchange',
-      pdCycler: 'Last cycler',
+      pdCycler: 'Last session',
       homeHd: 'Last session',
       clinicHd: 'Last session',
     },

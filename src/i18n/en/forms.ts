@@ -19,6 +19,7 @@ export const forms = {
     ambiguous:
       '{{label}}: “{{text}}” could be read two ways. Leave out the thousands mark or the extra decimals.',
     wholeNumber: '{{label}} must be a whole number.',
+    wholeUnits: '{{label}} must be a whole number of {{unit}}.',
     tooManyDecimals_one: '{{label}} can have only {{count}} decimal.',
     tooManyDecimals_other: '{{label}} can have only {{count}} decimals.',
     outOfRange: '{{label}} must be between {{min}} and {{max}}.',

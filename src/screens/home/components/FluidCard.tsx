@@ -71,7 +71,7 @@ export function FluidCard(): ReactElement {
           label={t('fluid.custom')}
           accessibleName={t('fluid.customAmount')}
           onPress={() => navigator.open('FluidEntry')}
-          className={buttonClasses}
+          className={cn(buttonClasses, !isNarrow && 'min-w-19')}
         />
       </View>
     </Card>

@@ -48,7 +48,8 @@ function WaitingTimeSummary({ listing: { status, waitingTime } }: { listing: Lis
   if (!waitingTime) {
     return isListed(status) ? (
       <Button
-        variant="neutral"
+        variant="tinted"
+        tone={LISTING_STATUS_STYLES[status].tone}
         icon={Hourglass}
         requiresWrite
         label={t('transplant.waitingTime.set')}
