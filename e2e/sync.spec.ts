@@ -47,7 +47,7 @@ test('a second device goes from the welcome step to Home with its recovery code'
 
 test('choosing sync in setup leads to Private sync', async ({ page }) => {
   await openPreview(page, {});
-  await answerSetup(page, 'sync');
+  await answerSetup(page, { stopStep: 'sync' });
   await pressControl(page, 'Also in my own cloud', 'radio');
   await pressControl(page, 'Continue');
   await pressControl(page, 'I understand and accept', 'checkbox');

@@ -7,31 +7,31 @@ export const states: ScreenState[] = [
   {
     name: 'setup-name-invalid',
     prepare: async (page) => {
-      await answerSetup(page, 'name');
+      await answerSetup(page, { stopStep: 'name' });
       await pressControl(page, 'Continue');
     },
   },
   {
     name: 'setup-modality',
     prepare: async (page) => {
-      await answerSetup(page, 'modality');
+      await answerSetup(page, { stopStep: 'modality' });
       await pressControl(page, 'Manual exchanges', 'radio');
     },
   },
   {
     name: 'setup-units',
     prepare: async (page) => {
-      await answerSetup(page, 'units');
+      await answerSetup(page, { stopStep: 'units' });
       await pressControl(page, 'Imperial', 'radio');
     },
   },
   {
     name: 'setup-fluid-limit',
     prepare: async (page) => {
-      await answerSetup(page, 'fluidLimit');
+      await answerSetup(page, { stopStep: 'fluidLimit' });
       await typeText(page, 'Daily limit', '1500');
     },
   },
-  { name: 'setup-sync', prepare: (page) => answerSetup(page, 'sync') },
-  { name: 'setup-disclaimer', prepare: (page) => answerSetup(page, 'disclaimer') },
+  { name: 'setup-sync', prepare: (page) => answerSetup(page, { stopStep: 'sync' }) },
+  { name: 'setup-disclaimer', prepare: (page) => answerSetup(page, { stopStep: 'disclaimer' }) },
 ];

@@ -9,8 +9,8 @@ const STEP_ANSWERS = {
     await typeText(page, 'Name', 'Sam Carter');
     await pressControl(page, 'Continue');
   },
-  modality: async (page: Page) => {
-    await pressControl(page, 'Manual exchanges', 'radio');
+  modality: async (page: Page, modality: string) => {
+    await pressControl(page, modality, 'radio');
     await pressControl(page, 'Continue');
   },
   units: async (page: Page) => {
@@ -28,10 +28,18 @@ const STEP_ANSWERS = {
   },
 };
 
+interface SetupOptions {
+  modality?: string;
+  stopStep?: keyof typeof STEP_ANSWERS;
+}
+
 /** Answers the steps before `stopStep`, or every step, with a limit of 1,500 mL. */
-export async function answerSetup(page: Page, stopStep?: keyof typeof STEP_ANSWERS) {
+export async function answerSetup(
+  page: Page,
+  { modality = 'Manual exchanges', stopStep }: SetupOptions = {},
+) {
   for (const [step, answerStep] of Object.entries(STEP_ANSWERS)) {
     if (step === stopStep) return;
-    await answerStep(page);
+    await answerStep(page, modality);
   }
 }
