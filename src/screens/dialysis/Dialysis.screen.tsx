@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../../components/Button';
+import { UfTrendCard } from '../../components/charts/UfTrendCard';
 import { EmptyState } from '../../components/EmptyState';
 import { useNavigator } from '../../contexts/navigator';
 import { useQuery, useToday } from '../../contexts/useQuery';
@@ -17,7 +18,6 @@ import { usePageLimit } from '../../layouts/usePageLimit';
 import { listRecentDialysisDays } from '../../services/dialysis.service';
 import { findProfile } from '../../services/profile.service';
 import { SessionRow } from './components/SessionRow';
-import { UfTrendCard } from './components/UfTrendCard';
 import { DialysisSessionScreen } from './DialysisSession.screen';
 
 const SESSIONS_PER_PAGE = 30;

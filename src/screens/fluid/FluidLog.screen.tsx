@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../../components/Button';
+import { FluidTrendCard } from '../../components/charts/FluidTrendCard';
 import { EmptyState } from '../../components/EmptyState';
 import { useNavigator } from '../../contexts/navigator';
 import { useMeasures, useQuery, useToday } from '../../contexts/useQuery';
@@ -13,7 +14,6 @@ import { usePageLimit } from '../../layouts/usePageLimit';
 import { listRecentFluidDays } from '../../services/fluid.service';
 import { getFluidLimitOn } from '../../services/profile.service';
 import { FluidEntryRow } from './components/FluidEntryRow';
-import { FluidTrendCard } from './components/FluidTrendCard';
 
 const DAYS_PER_PAGE = 7;
 

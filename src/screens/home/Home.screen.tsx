@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { UnreadableRecordsBanner } from '../../components/backup/UnreadableRecordsBanner';
 import { IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
+import { useIsTablet } from '../../components/theme';
 import { useNavigator } from '../../contexts/navigator';
 import { useQuery, useToday } from '../../contexts/useQuery';
 import { PageLayout } from '../../layouts/Page.layout';
@@ -19,6 +20,7 @@ import { LastSessionRow } from './components/LastSessionRow';
 import { LatestVitals } from './components/LatestVitals';
 import { NextAppointmentRow } from './components/NextAppointmentRow';
 import { NextDoseRow } from './components/NextDoseRow';
+import { FluidTrendSection, UfTrendSection } from './components/TabletTrends';
 import { TransplantCard } from './components/TransplantCard';
 import { VitalsAction } from './components/VitalsAction';
 
@@ -28,6 +30,7 @@ export function HomeScreen(): ReactElement {
   const today = useToday();
   const profile = useQuery(findProfile);
   const trialDaysLeft = useQuery(getTrialDaysLeft);
+  const isTablet = useIsTablet();
 
   const subtitle =
     trialDaysLeft === undefined
@@ -53,6 +56,7 @@ export function HomeScreen(): ReactElement {
           </RowGroup>
           <LatestVitals />
           <TransplantCard />
+          {isTablet && <UfTrendSection />}
         </>
       }
     >
@@ -61,6 +65,7 @@ export function HomeScreen(): ReactElement {
         <DialysisAction />
         <VitalsAction />
       </View>
+      {isTablet && <FluidTrendSection />}
     </PageLayout>
   );
 }

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsTablet } from '../../components/theme';
 import { useQuery, useToday } from '../../contexts/useQuery';
 import { formatDay } from '../../i18n/format';
 import { ListLayout } from '../../layouts/List.layout';
+import { DetailPaneContext } from '../../layouts/pane';
 import { usePageLimit } from '../../layouts/usePageLimit';
 import { groupBy } from '../../lib/collections';
 import { toCalendarDate } from '../../lib/dates';
@@ -17,7 +17,7 @@ const READINGS_PER_PAGE = 30;
 export function VitalReadingsScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const isTablet = useIsTablet();
+  const isDetailPane = use(DetailPaneContext);
   const { limit, loadNextPage } = usePageLimit(READINGS_PER_PAGE);
   const readings = useQuery(listReadings, limit);
 
@@ -31,7 +31,7 @@ export function VitalReadingsScreen(): ReactElement {
       title={t('vitals.readings.title')}
       subtitle={t('vitals.readings.subtitle')}
       // A tablet shows this list beside the trends, which have the same button.
-      action={isTablet ? undefined : <LogVitalsButton isIconOnly />}
+      action={isDetailPane ? undefined : <LogVitalsButton isIconOnly />}
       emptyState={<VitalsEmptyState />}
       sections={sections}
       renderRow={(reading) => <ReadingRow reading={reading} />}

@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { useFormIcon } from '../../../components/medications/formIcons';
+import { useRangeSelection } from '../../../components/RangeSelector';
 import { NotificationBanner } from '../../../components/reminders/NotificationBanner';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { useIsTablet } from '../../../components/theme';
 import { useQuery, useToday } from '../../../contexts/useQuery';
 import { isAsNeeded, type Medication } from '../../../domain/medications/medication';
 import { formatDayAndTime } from '../../../i18n/format';
@@ -17,8 +19,10 @@ import { formatAmountAndNote, formatMedicationName } from '../../../i18n/formatM
 import { PageLayout } from '../../../layouts/Page.layout';
 import { getNextDose } from '../../../services/medications/dose.service';
 import type { DoseGroup } from '../../../services/medications/doseDay.service';
+import { getDoseHistory } from '../../../services/medications/history.service';
 import { listMedicationsWithStock } from '../../../services/medications/stock.service';
 import { DoseGroups } from '../components/DoseGroups';
+import { HistorySummary } from '../components/HistorySummary';
 import { StockBanners } from '../components/StockBanners';
 import { useMedicationActions } from '../useMedicationActions';
 import type { MedsViewProps } from './view';
@@ -68,6 +72,19 @@ function AsNeededRow({ medication }: { medication: Medication }): ReactElement {
   );
 }
 
+/** Fills a tablet's second column, so that the view selector stays where the other two views have it. */
+function RecentHistory(): ReactElement {
+  const { t } = useTranslation();
+  const selection = useRangeSelection(7);
+  const history = useQuery(getDoseHistory, selection.range);
+  return (
+    <>
+      <SectionHeader title={t('medications.views.history')} />
+      <HistorySummary selection={selection} history={history} />
+    </>
+  );
+}
+
 export function TodayView({
   header,
   viewSelector,
@@ -75,11 +92,12 @@ export function TodayView({
 }: MedsViewProps & { groups: DoseGroup[] }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isTablet = useIsTablet();
   const items = useQuery(listMedicationsWithStock);
   const asNeeded = items.filter(({ medication }) => medication.active && isAsNeeded(medication));
 
   return (
-    <PageLayout {...header}>
+    <PageLayout {...header} secondColumn={isTablet ? <RecentHistory /> : undefined}>
       {viewSelector}
       <NotificationBanner />
       <StockBanners items={items} />

@@ -2,17 +2,17 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DailyTrendCard, type TrendHeadline } from '../../../components/charts/DailyTrendCard';
-import { useRangeSelection } from '../../../components/RangeSelector';
-import { useRuntime } from '../../../contexts/runtime';
-import { useMeasures, useQuery, useToday } from '../../../contexts/useQuery';
-import { calculateDailyAverage } from '../../../domain/dailyAverage';
-import { getFluidStatus } from '../../../domain/fluid/fluid';
-import { getUnitLabel } from '../../../i18n/format';
-import type { CalendarDate } from '../../../lib/dates';
-import { formatNumber } from '../../../lib/formatNumbers';
-import { listFluidDays } from '../../../services/fluid.service';
-import { getFluidLimitOn } from '../../../services/profile.service';
+import { DailyTrendCard, type TrendHeadline } from './DailyTrendCard';
+import { useRangeSelection } from '../RangeSelector';
+import { useRuntime } from '../../contexts/runtime';
+import { useMeasures, useQuery, useToday } from '../../contexts/useQuery';
+import { calculateDailyAverage } from '../../domain/dailyAverage';
+import { getFluidStatus } from '../../domain/fluid/fluid';
+import { getUnitLabel } from '../../i18n/format';
+import type { CalendarDate } from '../../lib/dates';
+import { formatNumber } from '../../lib/formatNumbers';
+import { listFluidDays } from '../../services/fluid.service';
+import { getFluidLimitOn } from '../../services/profile.service';
 
 export function FluidTrendCard(): ReactElement {
   const { t } = useTranslation();
