@@ -39,6 +39,7 @@
       --foreground: #18181b;
       --muted: #5f5f68;
       --separator: #dedee0;
+      --switch-off: #8a8a93;
       --backdrop: #00000066;
       --accent: #0560c4;
       --accent-foreground: #ffffff;
@@ -61,6 +62,7 @@
       --foreground: #fcfcfc;
       --muted: #a6a6b0;
       --separator: #2e2e33;
+      --switch-off: #6b6b75;
       --backdrop: #000000a6;
       --accent: #4da6ff;
       --accent-foreground: #04101f;
@@ -79,11 +81,16 @@
 
 @theme inline static {
   --color-inset: var(--default);
+  --color-switch-off: var(--switch-off);
   --color-warning-fill: var(--warning-fill);
   --color-dialysis: var(--dialysis);
   --color-vitals: var(--vitals);
   --color-labs: var(--labs);
   --color-meds: var(--meds);
+
+  /* The app icon's colors. */
+  --color-brand: #0560c4;
+  --color-on-brand: #ffffff;
 
   /* Bag colors printed on peritoneal dialysis solutions. */
   --color-bag-yellow: #f2c200;

@@ -38,7 +38,7 @@ export const states: ScreenState[] = [
     name: 'vitals-symptoms',
     path: '/vitals',
     scenario: 'pd-manual',
-    prepare: (page) => page.getByText(/^1 is mild/).scrollIntoViewIfNeeded(),
+    prepare: (page) => page.getByText(/^1\sis mild/).scrollIntoViewIfNeeded(),
   },
   {
     name: 'vitals-five-years',

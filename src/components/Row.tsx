@@ -68,7 +68,7 @@ export function Row({
           isStacked ? 'items-start gap-1' : 'flex-row flex-wrap items-center gap-x-3 gap-y-1',
         )}
       >
-        <View className={isStacked ? 'self-stretch' : cn('shrink grow', leading ? 'basis-32' : 'basis-26')}>
+        <View className={isStacked ? 'self-stretch' : cn('shrink grow', leading ? 'basis-32' : 'basis-25')}>
           <Text variant="label">{title}</Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         </View>

@@ -33,7 +33,7 @@ export function Toggle({
 }: ToggleProps): ReactElement {
   const { t } = useTranslation();
   const isStacked = useIsStacked();
-  const trackColors: [string, string] = [useColor('muted'), useColor('accent')];
+  const trackColors: [string, string] = [useColor('switch-off'), useColor('accent')];
   const { isLocked, guardPress } = useWriteLock(requiresWrite);
   const handlePress = guardPress(() => onChange(!isOn));
   return (
@@ -57,7 +57,9 @@ export function Toggle({
         isDisabled={isDisabled}
         onSelectedChange={handlePress}
         animation={{ backgroundColor: { value: trackColors } }}
-      />
+      >
+        <Switch.Thumb animation={{ backgroundColor: { value: ['white', 'white'] } }} />
+      </Switch>
     </Pressable>
   );
 }

@@ -18,7 +18,8 @@ export type Tone =
 /** `onFill` is text on a solid tone, and `surface` is text on `foreground`. */
 export type TextTone = Tone | 'onFill' | 'surface';
 
-export type ColorToken = TextTone | 'background' | 'inset' | 'separator' | 'warning-fill';
+export type ColorToken =
+  TextTone | 'background' | 'inset' | 'separator' | 'switch-off' | 'brand' | 'on-brand' | 'warning-fill';
 
 export type IconComponent = ComponentType<{ size?: number; color?: string; strokeWidth?: number }>;
 

@@ -35,7 +35,7 @@ export function Header({ title, subtitle, action, isTabRoot = false }: HeaderPro
           <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigator.goBack} />
         )}
         <View className={isTabRoot || isDetailPane ? 'flex-1 pl-1' : 'flex-1'}>
-          <Text variant={isTabRoot ? 'title' : 'barTitle'} role="heading" numberOfLines={2}>
+          <Text variant={isTabRoot ? 'title' : 'barTitle'} role="heading" numberOfLines={3}>
             {title}
           </Text>
           {subtitle && !isStacked ? (

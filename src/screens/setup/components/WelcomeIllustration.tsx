@@ -36,10 +36,10 @@ function calculateBadgeOffset(index: number): { left: number; top: number } {
 /** The logo inside a 270° arc that carries one badge for each area of the app. */
 export function WelcomeIllustration(): ReactElement {
   return (
-    <View aria-hidden className="items-center overflow-hidden rounded-4xl bg-accent pt-9 pb-1">
+    <View aria-hidden className="items-center overflow-hidden rounded-4xl bg-brand pt-9 pb-1">
       <View className="items-center justify-center" style={{ width: SIZE, height: SIZE }}>
-        <View className="absolute size-160 rounded-full border-160 border-accent-foreground/8" />
-        <View className="absolute size-160 rounded-full border-120 border-accent-foreground/8" />
+        <View className="absolute size-160 rounded-full border-160 border-on-brand/8" />
+        <View className="absolute size-160 rounded-full border-120 border-on-brand/8" />
         <Logo size={160} />
         <View className="absolute opacity-25">
           <ProgressRing
@@ -47,7 +47,7 @@ export function WelcomeIllustration(): ReactElement {
             size={2 * ARC_RADIUS + ARC_WIDTH}
             strokeWidth={ARC_WIDTH}
             fraction={1}
-            color="onFill"
+            color="on-brand"
           />
         </View>
         {AREAS.map(({ icon, tone }, index) => (
