@@ -2,8 +2,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DailyTrendCard, type TrendHeadline } from './DailyTrendCard';
-import { useRangeSelection } from '../RangeSelector';
 import { useRuntime } from '../../contexts/runtime';
 import { useMeasures, useQuery, useToday } from '../../contexts/useQuery';
 import { calculateDailyAverage } from '../../domain/dailyAverage';
@@ -13,6 +11,8 @@ import type { CalendarDate } from '../../lib/dates';
 import { formatNumber } from '../../lib/formatNumbers';
 import { listFluidDays } from '../../services/fluid.service';
 import { getFluidLimitOn } from '../../services/profile.service';
+import { useRangeSelection } from '../RangeSelector';
+import { DailyTrendCard, type TrendHeadline } from './DailyTrendCard';
 
 export function FluidTrendCard(): ReactElement {
   const { t } = useTranslation();

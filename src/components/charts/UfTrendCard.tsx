@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DailyTrendCard, type TrendHeadline } from './DailyTrendCard';
-import { useRangeSelection } from '../RangeSelector';
 import { useQuery, useToday } from '../../contexts/useQuery';
 import { calculateDailyAverage } from '../../domain/dailyAverage';
 import { isHemodialysis } from '../../domain/dialysis/session';
 import { formatUfVolume } from '../../i18n/formatDialysis';
 import { formatSignedNumber } from '../../lib/formatNumbers';
 import { listDialysisDays } from '../../services/dialysis.service';
+import { useRangeSelection } from '../RangeSelector';
+import { DailyTrendCard, type TrendHeadline } from './DailyTrendCard';
 
 export function UfTrendCard(): ReactElement {
   const { t } = useTranslation();
